@@ -1,0 +1,7 @@
+import { isEnrolledAsync } from 'expo-local-authentication';
+
+export interface Biometrics {
+  isAvailable(): Promise<boolean>;
+}
+
+export const deviceBiometrics: Biometrics = { isAvailable: isEnrolledAsync };

@@ -1,0 +1,39 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+export type SqlValue = string | number | null;
+
+export interface SqlConnection {
+  /** Runs one or more statements that take no parameters. */
+  execute: (script: string) => Promise<void>;
+  /** Runs one statement and returns its rows as arrays of column values. */
+  query: (statement: string, parameters: SqlValue[]) => Promise<SqlValue[][]>;
+  isInTransaction: () => Promise<boolean>;
+  close: () => Promise<void>;
+}
+
+export interface SqlDriver {
+  open(name: string): Promise<SqlConnection>;
+  /** The database `name` must exist and be closed. */
+  delete(name: string): Promise<void>;
+}
+
+export const deviceSqlDriver: SqlDriver = {
+  async open(name) {
+    const database = await openDatabaseAsync(name);
+    return {
+      execute: (script) => database.execAsync(script),
+      async query(source, parameters) {
+        const statement = await database.prepareAsync(source);
+        try {
+          const result = await statement.executeForRawResultAsync<SqlValue[]>(parameters);
+          return (await result.getAllAsync()) as SqlValue[][];
+        } finally {
+          await statement.finalizeAsync();
+        }
+      },
+      isInTransaction: () => database.isInTransactionAsync(),
+      close: () => database.closeAsync(),
+    };
+  },
+  delete: (name) => deleteDatabaseAsync(name),
+};

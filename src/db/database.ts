@@ -1,0 +1,76 @@
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import type { SqlConnection, SqlValue } from '@/adapters/sqlDriver';
+
+/** A database or an open transaction. Repository functions accept either. */
+export type Queryable = Pick<
+  SqliteRemoteDatabase,
+  'select' | 'selectDistinct' | 'insert' | 'update' | 'delete' | 'run' | 'values' | 'with' | '$with'
+>;
+
+/** Required by functions whose statements must commit together. */
+export type Transaction = Queryable & { readonly isTransaction: true };
+
+export interface Database extends Queryable {
+  /** `task` must use only its `transaction`: a statement on the database would wait for the commit. */
+  transaction<Result>(task: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** Runs `task` on the connection while no other statement or transaction is in progress. */
+  runExclusive<Result>(task: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+function createQueryable(query: SqlConnection['query']): Queryable {
+  return drizzle(
+    async (statement, parameters: SqlValue[], method) => {
+      const rows = await query(statement, parameters);
+      return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
+    },
+    undefined,
+    { casing: 'snake_case' },
+  );
+}
+
+export async function runInTransaction<Result>(
+  connection: SqlConnection,
+  task: () => Promise<Result>,
+): Promise<Result> {
+  await connection.execute('BEGIN IMMEDIATE');
+  try {
+    const result = await task();
+    await connection.execute('COMMIT');
+    return result;
+  } catch (error) {
+    // SQLite has already rolled back after some errors, such as SQLITE_FULL.
+    if (await connection.isInTransaction()) await connection.execute('ROLLBACK');
+    throw error;
+  }
+}
+
+/** Serializes statements and transactions, so that a transaction never absorbs unrelated work. */
+export function createDatabase(connection: SqlConnection): Database {
+  let queueTail: Promise<unknown> = Promise.resolve();
+
+  const runExclusive: Database['runExclusive'] = (task) => {
+    const result = queueTail.then(() => task(connection));
+    // The caller receives the rejection through `result`; the queue continues.
+    queueTail = result.catch(() => undefined);
+    return result;
+  };
+
+  const transactionHandle: Transaction = Object.assign(createQueryable(connection.query), {
+    isTransaction: true as const,
+  });
+
+  const transaction: Database['transaction'] = (task) =>
+    runExclusive(() => runInTransaction(connection, () => task(transactionHandle)));
+
+  const queuedHandle = createQueryable((statement, parameters) =>
+    runExclusive(() => connection.query(statement, parameters)),
+  );
+
+  return Object.assign(queuedHandle, {
+    transaction,
+    runExclusive,
+    close: () => runExclusive(connection.close),
+  });
+}

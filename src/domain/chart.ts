@@ -1,0 +1,28 @@
+import type { LocalDate } from './date';
+
+export const CHART_TEMPLATES = ['beauty', 'chiro', 'education', 'free'] as const;
+export type ChartTemplate = (typeof CHART_TEMPLATES)[number];
+
+/** The keys of `Chart.fields` for each template, in display order. */
+export const CHART_TEMPLATE_FIELDS = {
+  beauty: ['menu', 'formula', 'condition', 'nextSuggestion'],
+  chiro: ['complaint', 'area', 'pain', 'findings', 'treatment', 'homeCare'],
+  education: ['topic', 'progress', 'homework', 'nextGoal'],
+  free: [],
+} as const satisfies Record<ChartTemplate, readonly string[]>;
+
+export type ChartFieldKey = (typeof CHART_TEMPLATE_FIELDS)[ChartTemplate][number];
+export type ChartFields = Partial<Record<ChartFieldKey, string>>;
+
+export const MAX_CHART_PHOTO_COUNT = 6;
+
+export interface Chart {
+  id: string;
+  customerId: string;
+  date: LocalDate;
+  template: ChartTemplate;
+  fields: ChartFields;
+  body: string;
+  photoHashes: string[];
+  updatedAt: string;
+}
