@@ -1,0 +1,9 @@
+import type { Camera } from '@/adapters/camera';
+
+export class FakeCamera implements Camera {
+  isPermissionGranted = true;
+
+  async requestPermission() {
+    return this.isPermissionGranted;
+  }
+}

@@ -1,0 +1,3 @@
+import { devicePhotoPicker, type PhotoPicker } from '@/adapters/photoPicker';
+
+export const browserPhotoPicker: PhotoPicker = devicePhotoPicker;

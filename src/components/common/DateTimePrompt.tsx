@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+
+import { useAdapters } from '@/hooks/useAdapters';
+import { useLanguage } from '@/hooks/useLanguage';
+
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+
+interface DateTimePromptProps {
+  mode: 'date' | 'time';
+  label: string;
+  initialValue: Date;
+  onSelect: (value: Date) => void;
+  onClose: () => void;
+}
+
+/** Shows the system's date or time picker for as long as it is mounted. */
+export function DateTimePrompt({
+  mode,
+  label,
+  initialValue,
+  onSelect,
+  onClose,
+}: DateTimePromptProps) {
+  const { t } = useTranslation();
+  const { DateTimePicker } = useAdapters();
+  const language = useLanguage();
+  const [value, setValue] = useState(initialValue);
+  const pickerProps = { mode, label, value, language, onDismiss: onClose };
+
+  function confirmValue(confirmedValue: Date) {
+    onSelect(confirmedValue);
+    onClose();
+  }
+
+  if (Platform.OS === 'android') return <DateTimePicker {...pickerProps} onChange={confirmValue} />;
+
+  return (
+    <Sheet title={label} onClose={onClose}>
+      <View className="gap-4">
+        <DateTimePicker {...pickerProps} onChange={setValue} />
+        <Button label={t('common.done')} onPress={() => confirmValue(value)} />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,111 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
+import { useTheme } from '@/theme/ThemeProvider';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+const TOP_MARGIN = 24;
+const PADDING = 16;
+
+function SheetBackdrop(props: BottomSheetBackdropProps) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('common.cancel')}
+      accessibilityHint={t('common.close')}
+    />
+  );
+}
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Keeps the height constant for content that changes while the owner types. */
+  isFullHeight?: boolean;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet that is open for as long as it is mounted. Its children render at the root of the
+ * app, outside the screen's navigation and form contexts.
+ */
+export function Sheet({ title, onClose, isFullHeight = false, children }: SheetProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height - insets.top - TOP_MARGIN;
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const sheetRef = useRef<BottomSheetModal>(null);
+
+  useAndroidBackButton(onClose);
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheetRef.current?.present();
+  }, []);
+
+  // onDismiss also fires when the exit animation that follows unmounting ends.
+  function handleDismiss() {
+    if (sheetRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      enableDynamicSizing={!isFullHeight}
+      maxDynamicContentSize={maxHeight}
+      snapPoints={isFullHeight ? [maxHeight] : undefined}
+      // Dragging the content would take the gestures of wheel pickers and text selection.
+      enableContentPanningGesture={false}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={null}
+      handleComponent={SheetHandle}
+      style={{ backgroundColor: colors.card, borderTopLeftRadius: 24, borderTopRightRadius: 24 }}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+    >
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          paddingHorizontal: PADDING,
+          paddingBottom: Math.max(insets.bottom, keyboardHeight) + PADDING,
+        }}
+      >
+        <View role="dialog" aria-modal aria-label={title}>
+          <View className="-mr-2 flex-row items-center pb-1">
+            <Text role="heading" variant="heading" className="flex-1">
+              {title}
+            </Text>
+            <IconButton icon="close" color="muted" label={t('common.close')} onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetHandle() {
+  return (
+    <View className="items-center pb-1 pt-2.5">
+      <View className="h-1 w-10 rounded-full bg-border" />
+    </View>
+  );
+}

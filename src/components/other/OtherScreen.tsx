@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { getAppConfig } from '@/adapters/appConfig';
+import { ListCard } from '@/components/common/Card';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { Section } from '@/components/common/Section';
+import { TabHeader, TabTitle } from '@/components/layout/Header';
+import { Screen, ScreenScrollView } from '@/components/layout/Screen';
+import { excludeHiddenProducts } from '@/domain/product';
+import { routes } from '@/navigation/routes';
+import { useListProductsQuery } from '@/store/api/productApi';
+
+import { DisplaySection } from './DisplaySection';
+
+function BusinessSection() {
+  const { t } = useTranslation();
+  const { data: products } = useListProductsQuery();
+  return (
+    <Section title={t('other.sections.business')}>
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon="storefront-outline" tone="accent" />}
+          title={t('other.products')}
+          value={products && String(excludeHiddenProducts(products).length)}
+          onPress={() => router.push(routes.products)}
+        />
+        <ListRow
+          leading={<IconTile icon="tag-outline" tone="info" />}
+          title={t('other.tags')}
+          onPress={() => router.push(routes.tags)}
+        />
+        <ListRow
+          leading={<IconTile icon="format-list-bulleted-type" tone="success" />}
+          title={t('other.customItems')}
+          onPress={() => router.push(routes.customItems)}
+        />
+        <ListRow
+          leading={<IconTile icon="card-account-details-outline" tone="purple" />}
+          title={t('other.shop')}
+          onPress={() => router.push(routes.shop)}
+        />
+      </ListCard>
+    </Section>
+  );
+}
+
+function DataSection() {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('other.sections.data')}>
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon="swap-vertical" tone="success" />}
+          title={t('other.dataTransfer')}
+          onPress={() => router.push(routes.dataTransfer)}
+        />
+      </ListCard>
+    </Section>
+  );
+}
+
+function AboutSection() {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('other.sections.about')}>
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon="crown-outline" tone="accent" />}
+          title={t('other.subscription')}
+          onPress={() => router.push(routes.subscription)}
+        />
+        <ListRow
+          leading={<IconTile icon="lightbulb-on-outline" tone="teal" />}
+          title={t('other.featureRequest')}
+          onPress={() => router.push(routes.featureRequest)}
+        />
+        <ListRow
+          leading={<IconTile icon="information-outline" tone="neutral" />}
+          title={t('other.version')}
+          value={getAppConfig().version}
+        />
+      </ListCard>
+    </Section>
+  );
+}
+
+export function OtherScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <TabHeader title={<TabTitle title={t('common.tabs.other')} />} />
+      <ScreenScrollView>
+        <BusinessSection />
+        <DataSection />
+        <DisplaySection />
+        <AboutSection />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

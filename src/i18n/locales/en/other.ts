@@ -1,0 +1,16 @@
+export const other = {
+  sections: { business: 'Your business', data: 'Your data', display: 'Display', about: 'About' },
+  products: 'Products & services',
+  tags: 'Tags',
+  customItems: 'Custom items',
+  shop: 'Shop details',
+  dataTransfer: 'Import and export',
+  rokuyo: 'Rokuyo',
+  language: 'Language',
+  theme: 'Theme',
+  subscription: 'Subscription',
+  featureRequest: 'Feature request',
+  version: 'Version',
+  languages: { system: 'System', ja: '日本語', en: 'English' },
+  themes: { system: 'System', light: 'Light', dark: 'Dark' },
+} as const;

@@ -1,0 +1,42 @@
+import type { Translation } from '../../translation';
+import type { common as english } from '../en/common';
+
+export const common: Translation<typeof english> = {
+  add: '追加',
+  back: '戻る',
+  cancel: 'キャンセル',
+  clear: 'クリア',
+  close: '閉じる',
+  delete: '削除',
+  done: '完了',
+  edit: '編集',
+  retry: 'もう一度試す',
+  save: '保存',
+  saved: '保存しました',
+  deleted: '削除しました',
+  undo: '元に戻す',
+  loading: '読み込み中',
+  today: '今日',
+  notSet: '未設定',
+  openSettings: '設定を開く',
+  deletedCustomer: '削除済みの顧客',
+  clearField: '{{label}}をクリア',
+  labelWithValue: '{{label}}、{{value}}',
+  listSeparator: '・',
+  minutes: '{{count}}分',
+  previousYear: '前の年',
+  nextYear: '次の年',
+  discard: {
+    title: '変更を破棄しますか？',
+    message: '入力した内容はまだ保存されていません。',
+    confirm: '破棄する',
+    cancel: '編集を続ける',
+  },
+  tabs: { calendar: 'カレンダー', customers: '顧客', sales: '売上', other: 'その他' },
+  status: {
+    booked: '予約',
+    completed: '来店済み',
+    cancelled: 'キャンセル',
+    noshow: '無断キャンセル',
+  },
+};

@@ -1,0 +1,4 @@
+import type { Translation } from '../../translation';
+import type { merge as english } from '../en/merge';
+
+export const merge: Translation<typeof english> = {};
