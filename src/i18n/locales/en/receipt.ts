@@ -1,1 +1,25 @@
-export const receipt = {} as const;
+export const receipt = {
+  title: 'Receipt',
+  recipient: 'Received from',
+  purpose: 'In payment for',
+  share: 'Share PDF',
+  fileName: 'receipt-{{date}}-{{number}}.pdf',
+  missingShop: 'Add your shop’s name to print it on receipts.',
+  document: {
+    number: 'No. {{number}}',
+    recipientPrefix: 'Received from',
+    recipientSuffix: '',
+    purpose: 'In payment for {{purpose}}',
+    acknowledgement: 'Received with thanks.',
+    taxIncluded: 'Tax included',
+    amount: 'Amount',
+    phone: 'Tel. {{phone}}',
+  },
+  shop: {
+    title: 'Shop details',
+    name: 'Shop name',
+    address: 'Address',
+    phone: 'Phone',
+    hint: 'These are printed on your receipts. A receipt from Najimi is a plain receipt, not a qualified tax invoice.',
+  },
+} as const;
