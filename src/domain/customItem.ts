@@ -15,3 +15,25 @@ export interface CustomItem {
   order: number;
   active: boolean;
 }
+
+export interface CustomItemWithCount extends CustomItem {
+  /** The number of customers who have a value for the item. */
+  valueCount: number;
+}
+
+export interface ChoiceRename {
+  from: string;
+  to: string;
+}
+
+/** Returns whether every value of `fromType` can become a value of `toType` without loss. */
+export function canConvertValues(fromType: CustomItemType, toType: CustomItemType): boolean {
+  return (
+    fromType === toType || (fromType !== 'yesno' && (toType === 'text' || toType === 'choice'))
+  );
+}
+
+/** Returns the order that puts a new item after `items`. */
+export function getNextItemOrder(items: CustomItem[]): number {
+  return Math.max(-1, ...items.map(({ order }) => order)) + 1;
+}

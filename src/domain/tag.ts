@@ -1,3 +1,8 @@
+import { z } from 'zod';
+
+import { isSameLabel } from './label';
+import { createRequiredTextSchema, encodeValidationMessage } from './validation';
+
 export const MAX_TAG_NAME_LENGTH = 20;
 
 /** The stored hex values of the selectable tag colours. */
@@ -12,6 +17,8 @@ export const TAG_COLORS = {
   grey: '#5b6472',
 } as const;
 
+export type TagColorName = keyof typeof TAG_COLORS;
+
 export interface Tag {
   id: string;
   name: string;
@@ -22,4 +29,23 @@ export interface Tag {
 export function getDefaultTagColor(existingTagCount: number): string {
   const colors = Object.values(TAG_COLORS);
   return colors[existingTagCount % colors.length] ?? TAG_COLORS.amber;
+}
+
+export interface TagWithCount extends Tag {
+  customerCount: number;
+}
+
+export function findTagByName(tags: Tag[], name: string): Tag | undefined {
+  return tags.find((tag) => isSameLabel(tag.name, name));
+}
+
+/** Rejects a name that one of `otherTags` has. */
+export function createTagFormSchema(otherTags: Tag[]) {
+  return z.object({
+    name: createRequiredTextSchema(MAX_TAG_NAME_LENGTH).refine(
+      (name) => findTagByName(otherTags, name) === undefined,
+      encodeValidationMessage('tag.duplicateName'),
+    ),
+    color: z.string(),
+  });
 }

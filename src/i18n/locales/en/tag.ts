@@ -1,1 +1,32 @@
-export const tag = {} as const;
+export const tag = {
+  newTitle: 'New tag',
+  editTitle: 'Edit tag',
+  create: 'Add tag',
+  preview: 'Tag',
+  namePlaceholder: 'VIP, Student, Referral…',
+  duplicateName: 'There is already a tag with this name',
+  customerCount_one: '{{count}} customer',
+  customerCount_other: '{{count}} customers',
+  hint: 'Attach tags when you edit a customer, then filter the customer list by them.',
+  fields: { name: 'Tag name', color: 'Appearance' },
+  colors: {
+    amber: 'Amber',
+    blue: 'Blue',
+    green: 'Green',
+    red: 'Red',
+    purple: 'Purple',
+    teal: 'Teal',
+    pink: 'Pink',
+    grey: 'Slate',
+  },
+  empty: {
+    title: 'No tags yet',
+    message: 'Group your customers, such as VIP or Student, and find each group with one tap.',
+  },
+  deleteDialog: {
+    title: 'Delete “{{name}}”?',
+    unused: 'No customer has this tag.',
+    message_one: 'The tag is removed from {{count}} customer. The customer is not deleted.',
+    message_other: 'The tag is removed from {{count}} customers. The customers are not deleted.',
+  },
+} as const;

@@ -1,4 +1,65 @@
 import type { Translation } from '../../translation';
 import type { chart as english } from '../en/chart';
 
-export const chart: Translation<typeof english> = {};
+export const chart: Translation<typeof english> = {
+  newTitle: '新しいカルテ',
+  editTitle: 'カルテを編集',
+  date: '日付',
+  template: 'テンプレート',
+  body: 'メモ',
+  bodyPlaceholder: '次回のために残しておきたいこと',
+  photos: '写真',
+  templates: { beauty: '美容', chiro: '整体', education: '教室', free: 'フリー' },
+  fields: {
+    menu: 'メニュー',
+    formula: '薬剤・レシピ',
+    condition: '髪・肌の状態',
+    nextSuggestion: '次回のご提案',
+    complaint: '主訴',
+    area: '部位',
+    pain: '痛みの強さ',
+    findings: '所見',
+    treatment: '施術内容',
+    homeCare: 'セルフケア',
+    topic: 'レッスン内容',
+    progress: '進み具合',
+    homework: '宿題',
+    nextGoal: '次回の目標',
+  },
+  placeholders: {
+    menu: 'カット、トリートメントなど',
+    formula: '薬剤、配合、放置時間',
+    condition: '今日の状態',
+    nextSuggestion: 'おすすめの内容と時期',
+    complaint: 'いつから、どんな症状か',
+    area: '腰、右肩など',
+    findings: '姿勢、可動域など',
+    treatment: '今日行った施術',
+    homeCare: 'ストレッチや生活のアドバイス',
+    topic: '今日取り組んだこと',
+    progress: 'できたこと、課題',
+    homework: '次回までにやること',
+    nextGoal: '次に目指すこと',
+  },
+  pain: {
+    value: '{{level}} / {{maxLevel}}',
+    none: '痛みなし',
+    worst: '最も強い痛み',
+  },
+  otherFields: 'ほかのテンプレートの入力内容',
+  emptyError: '内容を入力するか、写真を追加してください',
+  open: '{{date}}のカルテを開く',
+  previous: {
+    title: '前回のカルテ',
+    copy: 'この内容を引き継ぐ',
+    copied: '前回のカルテの内容を引き継ぎました',
+  },
+  latest: {
+    title: '最新のカルテ',
+    none: 'カルテはまだありません',
+  },
+  deleteDialog: {
+    title: 'このカルテを削除しますか？',
+    message: 'メモと写真も削除されます。元に戻すことはできません。',
+  },
+};

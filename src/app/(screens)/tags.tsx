@@ -1,0 +1,1 @@
+export { TagListScreen as default } from '@/components/tag/TagListScreen';
