@@ -1,4 +1,4 @@
-import { rmSync } from 'node:fs';
+import { copyFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
@@ -37,10 +37,15 @@ export function createNodeSqlDriver(directory: string): NodeSqlDriver {
             return [];
           }),
         isInTransaction: async () => database.inTransaction,
+        copyTo: (destinationName) =>
+          callSqlite(() => {
+            database.pragma('wal_checkpoint(TRUNCATE)');
+            copyFileSync(database.name, path.join(directory, destinationName));
+          }),
         close: async () => void database.close(),
       };
     },
-    delete: async (name) => rmSync(path.join(directory, name)),
+    delete: async (name) => rmSync(path.join(directory, name), { force: true }),
     closeAll: () => databases.forEach((database) => database.close()),
   };
 }

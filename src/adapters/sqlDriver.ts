@@ -1,4 +1,4 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { backupDatabaseAsync, deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 export type SqlValue = string | number | null;
 
@@ -8,12 +8,14 @@ export interface SqlConnection {
   /** Runs one statement and returns its rows as arrays of column values. */
   query: (statement: string, parameters: SqlValue[]) => Promise<SqlValue[][]>;
   isInTransaction: () => Promise<boolean>;
+  /** Copies every page, and thus every rowid, to the new database `name`. */
+  copyTo: (name: string) => Promise<void>;
   close: () => Promise<void>;
 }
 
 export interface SqlDriver {
   open(name: string): Promise<SqlConnection>;
-  /** The database `name` must exist and be closed. */
+  /** The database `name` must be closed. Does nothing when it is missing. */
   delete(name: string): Promise<void>;
 }
 
@@ -32,8 +34,20 @@ export const deviceSqlDriver: SqlDriver = {
         }
       },
       isInTransaction: () => database.isInTransactionAsync(),
+      async copyTo(destinationName) {
+        const destDatabase = await openDatabaseAsync(destinationName);
+        try {
+          await backupDatabaseAsync({ sourceDatabase: database, destDatabase });
+        } finally {
+          await destDatabase.closeAsync();
+        }
+      },
       close: () => database.closeAsync(),
     };
   },
-  delete: (name) => deleteDatabaseAsync(name),
+  async delete(name) {
+    // deleteDatabaseAsync rejects for a missing file; opening creates it.
+    await (await openDatabaseAsync(name)).closeAsync();
+    await deleteDatabaseAsync(name);
+  },
 };

@@ -2,6 +2,8 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { SqlConnection, SqlValue } from '@/adapters/sqlDriver';
 
+import { createSerialQueue } from './serialQueue';
+
 /** A database or an open transaction. Repository functions accept either. */
 export type Queryable = Pick<
   SqliteRemoteDatabase,
@@ -16,6 +18,14 @@ export interface Database extends Queryable {
   transaction<Result>(task: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   /** Runs `task` on the connection while no other statement or transaction is in progress. */
   runExclusive<Result>(task: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
+  /**
+   * Sends later statements to `replacement` once `commit` resolves; no statement runs in between.
+   * Resolves to the previous connection, which the caller closes.
+   */
+  replaceConnection(
+    replacement: SqlConnection,
+    commit: () => Promise<void>,
+  ): Promise<SqlConnection>;
   close(): Promise<void>;
 }
 
@@ -47,30 +57,37 @@ export async function runInTransaction<Result>(
 }
 
 /** Serializes statements and transactions, so that a transaction never absorbs unrelated work. */
-export function createDatabase(connection: SqlConnection): Database {
-  let queueTail: Promise<unknown> = Promise.resolve();
+export function createDatabase(initialConnection: SqlConnection): Database {
+  let connection = initialConnection;
+  const enqueue = createSerialQueue();
 
-  const runExclusive: Database['runExclusive'] = (task) => {
-    const result = queueTail.then(() => task(connection));
-    // The caller receives the rejection through `result`; the queue continues.
-    queueTail = result.catch(() => undefined);
-    return result;
-  };
+  const runExclusive: Database['runExclusive'] = (task) => enqueue(() => task(connection));
 
-  const transactionHandle: Transaction = Object.assign(createQueryable(connection.query), {
+  const query: SqlConnection['query'] = (statement, parameters) =>
+    connection.query(statement, parameters);
+
+  const transactionHandle: Transaction = Object.assign(createQueryable(query), {
     isTransaction: true as const,
   });
 
   const transaction: Database['transaction'] = (task) =>
-    runExclusive(() => runInTransaction(connection, () => task(transactionHandle)));
+    enqueue(() => runInTransaction(connection, () => task(transactionHandle)));
+
+  const replaceConnection: Database['replaceConnection'] = (replacement, commit) =>
+    runExclusive(async (previousConnection) => {
+      await commit();
+      connection = replacement;
+      return previousConnection;
+    });
 
   const queuedHandle = createQueryable((statement, parameters) =>
-    runExclusive(() => connection.query(statement, parameters)),
+    enqueue(() => query(statement, parameters)),
   );
 
   return Object.assign(queuedHandle, {
     transaction,
     runExclusive,
-    close: () => runExclusive(connection.close),
+    replaceConnection,
+    close: () => enqueue(() => connection.close()),
   });
 }

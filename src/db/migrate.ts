@@ -7,6 +7,11 @@ async function getSchemaVersion(connection: SqlConnection): Promise<number> {
   return Number(rows[0]?.[0]);
 }
 
+export async function countForeignKeyViolations(connection: SqlConnection): Promise<number> {
+  const rows = await connection.query('SELECT count(*) FROM pragma_foreign_key_check', []);
+  return Number(rows[0]?.[0]);
+}
+
 /**
  * Applies the pending `migrations` in one transaction, so that a failure changes nothing.
  * The schema version is the number of applied migrations.
@@ -28,9 +33,9 @@ export async function migrateDatabase(
   try {
     await runInTransaction(connection, async () => {
       for (const migration of migrations.slice(schemaVersion)) await connection.execute(migration);
-      const violations = await connection.query('PRAGMA foreign_key_check', []);
-      if (violations.length > 0) {
-        throw new Error(`Migration leaves ${violations.length} foreign key violations`);
+      const violationCount = await countForeignKeyViolations(connection);
+      if (violationCount > 0) {
+        throw new Error(`Migration leaves ${violationCount} foreign key violations`);
       }
       await connection.execute(`PRAGMA user_version = ${migrations.length}`);
     });

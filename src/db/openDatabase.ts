@@ -1,16 +1,17 @@
-import type { SqlDriver } from '@/adapters/sqlDriver';
+import type { SqlConnection, SqlDriver } from '@/adapters/sqlDriver';
 
 import { createDatabase, type Database } from './database';
 import { migrateDatabase } from './migrate';
 
+/** The live database until the first restore; the catalog names its successors. */
 export const LIVE_DATABASE_NAME = 'najimi.db';
 
 /** Opens and migrates the database `name`, creating it if it does not exist. */
-export async function openDatabase(
+export async function openMigratedConnection(
   driver: SqlDriver,
   name: string,
   migrations: readonly string[],
-): Promise<Database> {
+): Promise<SqlConnection> {
   const connection = await driver.open(name);
   try {
     await connection.execute('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
@@ -19,5 +20,27 @@ export async function openDatabase(
     await connection.close();
     throw error;
   }
-  return createDatabase(connection);
+  return connection;
+}
+
+export async function openDatabase(
+  driver: SqlDriver,
+  name: string,
+  migrations: readonly string[],
+): Promise<Database> {
+  return createDatabase(await openMigratedConnection(driver, name, migrations));
+}
+
+/** Runs `task` on the database `name` as it is, without migrating it. */
+export async function runWithConnection<Result>(
+  driver: SqlDriver,
+  name: string,
+  task: (connection: SqlConnection) => Promise<Result>,
+): Promise<Result> {
+  const connection = await driver.open(name);
+  try {
+    return await task(connection);
+  } finally {
+    await connection.close();
+  }
 }
