@@ -1,7 +1,7 @@
 import { eq, inArray, sql } from 'drizzle-orm';
 
 import { groupBy } from '@/domain/collections';
-import type { Customer, CustomerInput } from '@/domain/customer';
+import { createCustomerInput, type Customer, type CustomerInput } from '@/domain/customer';
 import { buildCustomerSearchRow, buildCustomerSortKey } from '@/domain/searchText';
 
 import type { Queryable, Transaction } from './database';
@@ -29,6 +29,16 @@ export async function listCustomersByIds(
       (valueRowsByCustomer.get(row.id) ?? []).map(({ itemId, value }) => [itemId, value]),
     ),
   }));
+}
+
+/** Like `listCustomersByIds`, in the order of `customerIds`. */
+export async function listCustomersInOrder(
+  database: Queryable,
+  customerIds: string[],
+): Promise<Customer[]> {
+  const unorderedCustomers = await listCustomersByIds(database, customerIds);
+  const customersById = new Map(unorderedCustomers.map((customer) => [customer.id, customer]));
+  return customerIds.flatMap((customerId) => customersById.get(customerId) ?? []);
 }
 
 export async function findCustomer(
@@ -85,6 +95,20 @@ export async function saveCustomer(transaction: Transaction, input: CustomerInpu
   await deleteDependentRows(transaction, input.id);
   await insertDependentRows(transaction, [input]);
   await recomputeLastVisitDates(transaction, [input.id]);
+}
+
+/** Blanks the customer's row, marks it deleted, and removes its tags, values and search text. */
+export async function eraseCustomer(transaction: Transaction, customerId: string): Promise<void> {
+  const blankInput = createCustomerInput({ id: customerId, name: '' });
+  await transaction
+    .update(customers)
+    .set({
+      ...toCustomerRow(blankInput, new Date().toISOString()),
+      lastVisitDate: null,
+      deleted: true,
+    })
+    .where(eq(customers.id, customerId));
+  await deleteDependentRows(transaction, customerId);
 }
 
 /** Sets `lastVisitDate` to the later of the latest sale and the imported last visit. */

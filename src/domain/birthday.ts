@@ -17,3 +17,10 @@ export function toBirthdayDate(birthday: Birthday): LocalDate {
 export function isBirthday(text: string): boolean {
   return isLocalDate(toBirthdayDate(text));
 }
+
+/** Returns the completed years on `date`, or null when the birth year is unknown. */
+export function calculateAge(birthday: Birthday, date: LocalDate): number | null {
+  if (!hasBirthYear(birthday)) return null;
+  const yearDifference = Number(date.slice(0, 4)) - Number(birthday.slice(0, 4));
+  return date.slice(5) < birthday.slice(5) ? yearDifference - 1 : yearDifference;
+}

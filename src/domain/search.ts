@@ -3,6 +3,9 @@ const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 /** Separates fields in stored search text. Normalized queries never contain it. */
 const FIELD_SEPARATOR = '\n';
 
+// Each term costs one scan of the chart text.
+const MAX_TERM_COUNT = 8;
+
 /** Folds case and width, converts katakana to hiragana, and removes whitespace and hyphens. */
 export function normalizeSearchText(text: string): string {
   return (
@@ -24,4 +27,14 @@ export function buildSearchText(fields: (string | null)[]): string {
     .map((field) => normalizeSearchText(field ?? ''))
     .filter((field) => field !== '')
     .join(FIELD_SEPARATOR);
+}
+
+/** Returns the distinct normalized words of `text`, all of which must match. */
+export function parseSearchTerms(text: string): string[] {
+  const terms = text.split(/\s+/).map(normalizeSearchText);
+  return [...new Set(terms)].filter((term) => term !== '').slice(0, MAX_TERM_COUNT);
+}
+
+export function containsTerm(text: string, term: string): boolean {
+  return normalizeSearchText(text).includes(term);
 }

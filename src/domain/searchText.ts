@@ -1,20 +1,38 @@
 import type { Chart } from './chart';
 import type { CustomerInput } from './customer';
+import { buildKanaSortKey } from './kanaSortKey';
 import { buildSearchText, normalizeSearchText } from './search';
 
 type SearchableCustomer = Omit<CustomerInput, 'photoHash' | 'tagIds' | 'importedLastVisitDate'>;
+
+const DETAIL_FIELDS = ['phone', 'email', 'birthday', 'address', 'memo', 'alertNote'] as const;
+
+export type ProfileText =
+  | { source: (typeof DETAIL_FIELDS)[number]; text: string }
+  | { source: 'customItem'; itemId: string; text: string };
 
 export function buildCustomerSortKey({
   name,
   nameReading,
 }: Pick<CustomerInput, 'name' | 'nameReading'>): string {
-  return normalizeSearchText(nameReading ?? name);
+  return buildKanaSortKey(nameReading ?? name);
+}
+
+/** Returns the searchable texts of a profile, other than its name and reading. */
+export function listProfileTexts(customer: SearchableCustomer): ProfileText[] {
+  return [
+    ...DETAIL_FIELDS.map((source) => ({ source, text: customer[source] ?? '' })),
+    ...Object.entries(customer.custom)
+      .filter(([, value]) => typeof value !== 'boolean')
+      .map(([itemId, value]) => ({ source: 'customItem' as const, itemId, text: String(value) })),
+  ];
+}
+
+export function listChartTexts(chart: Pick<Chart, 'fields' | 'body'>): string[] {
+  return [...Object.values(chart.fields), chart.body];
 }
 
 export function buildCustomerSearchRow(customer: SearchableCustomer) {
-  const customTexts = Object.values(customer.custom)
-    .filter((value) => typeof value !== 'boolean')
-    .map(String);
   return {
     customerId: customer.id,
     name: normalizeSearchText(customer.name),
@@ -22,13 +40,7 @@ export function buildCustomerSearchRow(customer: SearchableCustomer) {
     profile: buildSearchText([
       customer.name,
       customer.nameReading,
-      customer.phone,
-      customer.email,
-      customer.birthday,
-      customer.address,
-      customer.memo,
-      customer.alertNote,
-      ...customTexts,
+      ...listProfileTexts(customer).map(({ text }) => text),
     ]),
   };
 }
@@ -37,6 +49,6 @@ export function buildChartSearchRow(chart: Pick<Chart, 'id' | 'customerId' | 'fi
   return {
     chartId: chart.id,
     customerId: chart.customerId,
-    content: buildSearchText([...Object.values(chart.fields), chart.body]),
+    content: buildSearchText(listChartTexts(chart)),
   };
 }

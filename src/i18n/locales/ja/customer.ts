@@ -1,4 +1,114 @@
 import type { Translation } from '../../translation';
 import type { customer as english } from '../en/customer';
 
-export const customer: Translation<typeof english> = {};
+export const customer: Translation<typeof english> = {
+  add: '顧客を追加',
+  newTitle: '顧客の登録',
+  editTitle: '顧客の編集',
+  fields: {
+    name: '名前',
+    nameReading: 'ふりがな',
+    phone: '電話番号',
+    email: 'メールアドレス',
+    birthday: '誕生日',
+    gender: '性別',
+    address: '住所',
+    memo: 'メモ',
+    alertNote: '注意事項',
+    photo: '写真',
+    tags: 'タグ',
+  },
+  genders: { female: '女性', male: '男性', other: 'その他', unset: '未設定' },
+  list: {
+    count_other: '{{count}}人',
+    allTags: 'すべて',
+    noVisits: '来店なし',
+    sortTitle: '並べ替え',
+    sorts: { reading: '名前順', lastVisit: '来店日順' },
+  },
+  empty: {
+    title: 'まだ顧客がいません',
+    message: '最初のお客様を追加しましょう。予約のときに名前を入力しても登録できます。',
+    import: 'ファイルから取り込む',
+  },
+  search: {
+    label: '顧客を検索',
+    placeholder: '名前・電話番号・カルテの内容',
+    searchingCharts: 'カルテを検索中…',
+    chartSource: 'カルテ {{date}}',
+  },
+  noResults: {
+    title: '見つかりませんでした',
+    searchMessage: 'プロフィールにもカルテにも見つかりません。短い言葉でお試しください。',
+    tagMessage: '選んだタグに当てはまるお客様がいません。',
+    add: '新しい顧客として登録',
+    clearTags: 'タグの絞り込みを解除',
+  },
+  actions: { book: '予約', call: '電話', message: 'SMS', email: 'メール' },
+  contact: {
+    noPhone: '電話番号が登録されていません。',
+    noEmail: 'メールアドレスが登録されていません。',
+    noApp: '{{address}} を開けるアプリがありません。',
+  },
+  stats: {
+    totalSpend: '累計売上',
+    visits: '来店回数',
+    usualInterval: '来店周期',
+    noShows: '無断キャンセル',
+  },
+  duration: {
+    day_other: '{{count}}日',
+    week_other: '{{count}}週間',
+    month_other: '{{count}}か月',
+    year_other: '{{count}}年',
+  },
+  detail: {
+    tabsLabel: '顧客の記録',
+    tabs: { charts: 'カルテ', history: '履歴', profile: 'プロフィール' },
+    nextReservation: '次回 {{date}} {{time}}',
+    newChart: 'カルテを書く',
+    noCharts: {
+      title: 'まだカルテがありません',
+      message: '今日の内容を残しておくと、次回の来店前に確認できます。',
+    },
+    noHistory: {
+      title: 'まだ予約や売上がありません',
+      message: '予約を入れると、ここに表示されます。',
+    },
+    walkInSale: '会計',
+    lastVisit: '最終来店',
+    registered: '登録日',
+    completeProfile: '情報を追加',
+    merge: 'ほかの顧客と統合',
+  },
+  birthday: {
+    year: '年',
+    month: '月',
+    day: '日',
+    optional: '省略可',
+    age: '{{count}}歳',
+    withAge: '{{date}}（{{age}}歳）',
+    eraYear: '{{era}}{{eraYear}}年（{{year}}）',
+    eras: { showa: '昭和', heisei: '平成', reiwa: '令和' },
+    invalidDate: '正しい月と日を入力してください',
+    invalidYear: '年は1985のように西暦4桁で入力するか、空欄にしてください',
+    futureDate: '未来の日付は入力できません',
+  },
+  form: {
+    contact: '連絡先',
+    personal: '基本情報',
+    notes: 'メモ・注意事項',
+    customItems: 'カスタム項目',
+    alertHint: 'アレルギーや禁忌など。予約にも表示されます。',
+  },
+  deleteDialog: {
+    title: '「{{name}}」を削除しますか？',
+    message:
+      'プロフィールと次の記録が消去され、元に戻せません。過去の予約と売上は「削除済みの顧客」として残ります。',
+    profileOnlyMessage:
+      'プロフィールが消去され、元に戻せません。過去の予約と売上は「削除済みの顧客」として残ります。',
+    charts_other: 'カルテ {{count}}件',
+    photos_other: '写真 {{count}}枚',
+    reservations_other: '今後の予約 {{count}}件',
+  },
+};

@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { buildContactUrl, type ContactMethod } from '@/domain/contactUrl';
+import type { Customer } from '@/domain/customer';
+import { routes } from '@/navigation/routes';
+
+import { useSnackbar } from './useSnackbar';
+
+/** Returns a function that opens the phone's own app, or offers to add the missing address. */
+export function useContactCustomer() {
+  const { t } = useTranslation();
+  const { showWarning } = useSnackbar();
+
+  return function contactCustomer(
+    method: ContactMethod,
+    { id, phone, email }: Pick<Customer, 'id' | 'phone' | 'email'>,
+  ): void {
+    const address = method === 'email' ? email : phone;
+    if (address === null) {
+      showWarning(t(method === 'email' ? 'customer.contact.noEmail' : 'customer.contact.noPhone'), {
+        label: t('common.add'),
+        onPress: () => router.push(routes.editCustomer({ id })),
+      });
+      return;
+    }
+    Linking.openURL(buildContactUrl(method, address)).catch(() =>
+      showWarning(t('customer.contact.noApp', { address })),
+    );
+  };
+}
