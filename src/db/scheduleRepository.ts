@@ -1,0 +1,164 @@
+import { and, between, count, desc, eq, inArray, lt, ne, sql, type SQL } from 'drizzle-orm';
+
+import { groupBy } from '@/domain/collections';
+import { getMonthRange, type LocalDate, type YearMonth } from '@/domain/date';
+import {
+  isAllDay,
+  type MonthSummary,
+  type ScheduledBlockedTime,
+  type ScheduledReservation,
+  type ScheduleEntry,
+} from '@/domain/schedule';
+
+import type { Queryable } from './database';
+import { customers } from './schema/customers';
+import { products } from './schema/products';
+import { blockedTimes, reservationItems, reservations } from './schema/reservations';
+import { sales } from './schema/sales';
+
+export const OPEN_RESERVATION_PAGE_SIZE = 30;
+
+export type OpenReservationCursor = Pick<ScheduledReservation, 'date' | 'start' | 'id'>;
+
+// Earlier bookings count, so that only the first of a new customer's repeats is marked.
+const IS_FIRST_VISIT = sql`
+  ${reservations.status} in ('booked', 'completed')
+  and not ${customers.deleted}
+  and coalesce(${customers.importedLastVisitDate} >= ${reservations.date}, true)
+  and not exists (
+    select 1 from sales earlier
+    where earlier.customer_id = ${reservations.customerId} and earlier.date < ${reservations.date})
+  and not exists (
+    select 1 from reservations earlier indexed by reservations_customer_index
+    where earlier.customer_id = ${reservations.customerId}
+      and (earlier.date, earlier.start_minute) < (${reservations.date}, ${reservations.start})
+      and earlier.status in ('booked', 'completed'))`.mapWith(Boolean);
+
+function selectReservationRows(database: Queryable, condition: SQL | undefined) {
+  return database
+    .select({
+      id: reservations.id,
+      customerId: reservations.customerId,
+      date: reservations.date,
+      start: reservations.start,
+      end: reservations.end,
+      status: reservations.status,
+      customerName: sql<string | null>`iif(${customers.deleted}, null, ${customers.name})`,
+      saleTotal: sales.total,
+      isFirstVisit: IS_FIRST_VISIT,
+    })
+    .from(reservations)
+    .innerJoin(customers, eq(customers.id, reservations.customerId))
+    .leftJoin(sales, eq(sales.reservationId, reservations.id))
+    .where(condition);
+}
+
+async function attachProducts(
+  database: Queryable,
+  rows: Awaited<ReturnType<typeof selectReservationRows>>,
+): Promise<ScheduledReservation[]> {
+  const reservationIds = rows.map(({ id }) => id);
+  const items = await database
+    .select({
+      reservationId: reservationItems.reservationId,
+      name: products.name,
+      price: products.price,
+    })
+    .from(reservationItems)
+    .innerJoin(products, eq(products.id, reservationItems.productId))
+    .where(inArray(reservationItems.reservationId, reservationIds))
+    .orderBy(reservationItems.reservationId, reservationItems.position);
+  const itemsByReservationId = groupBy(items, ({ reservationId }) => reservationId);
+
+  return rows.map(({ saleTotal, ...row }) => {
+    const rowItems = itemsByReservationId.get(row.id) ?? [];
+    return {
+      ...row,
+      kind: 'reservation',
+      productNames: rowItems.map(({ name }) => name),
+      amount: saleTotal ?? rowItems.reduce((sum, { price }) => sum + price, 0),
+    };
+  });
+}
+
+async function listBlockedTimes(
+  database: Queryable,
+  condition: SQL,
+): Promise<ScheduledBlockedTime[]> {
+  const rows = await database.select().from(blockedTimes).where(condition);
+  return rows.map((row) => ({ ...row, kind: 'blockedTime' }));
+}
+
+/** Returns the reservations of every status and the blocked times on `date`, by start time. */
+export async function listDayEntries(
+  database: Queryable,
+  date: LocalDate,
+): Promise<ScheduleEntry[]> {
+  const rows = await selectReservationRows(database, eq(reservations.date, date));
+  const entries = [
+    ...(await attachProducts(database, rows)),
+    ...(await listBlockedTimes(database, eq(blockedTimes.date, date))),
+  ];
+  return entries.sort((first, second) => first.start - second.start || second.end - first.end);
+}
+
+/** Omits the days that have neither a counted reservation nor a blocked time. */
+export async function getMonthSummary(
+  database: Queryable,
+  month: YearMonth,
+): Promise<MonthSummary> {
+  const { startDate, endDate } = getMonthRange(month);
+  const countRows = await database
+    .select({ date: reservations.date, reservationCount: count() })
+    .from(reservations)
+    .where(
+      and(between(reservations.date, startDate, endDate), ne(reservations.status, 'cancelled')),
+    )
+    .groupBy(reservations.date);
+  const blockedRows = await listBlockedTimes(
+    database,
+    between(blockedTimes.date, startDate, endDate),
+  );
+
+  const summary: MonthSummary = {};
+  for (const { date, reservationCount } of countRows) {
+    summary[date] = { reservationCount, hasBlockedTime: false, allDayTitle: null };
+  }
+  for (const [date, dayRows] of groupBy(blockedRows, (row) => row.date)) {
+    summary[date] = {
+      reservationCount: summary[date]?.reservationCount ?? 0,
+      hasBlockedTime: true,
+      allDayTitle: dayRows.find(isAllDay)?.title ?? null,
+    };
+  }
+  return summary;
+}
+
+/** An open reservation is dated before `today` and still booked. */
+function isOpen(today: LocalDate) {
+  return and(eq(reservations.status, 'booked'), lt(reservations.date, today));
+}
+
+export async function countOpenReservations(
+  database: Queryable,
+  today: LocalDate,
+): Promise<number> {
+  const [row] = await database.select({ count: count() }).from(reservations).where(isOpen(today));
+  return row?.count ?? 0;
+}
+
+/** Returns the page that follows `cursor`, newest first. */
+export async function listOpenReservations(
+  database: Queryable,
+  today: LocalDate,
+  cursor: OpenReservationCursor | null,
+): Promise<ScheduledReservation[]> {
+  const { date, start, id } = reservations;
+  const followsCursor = cursor
+    ? sql`(${date}, ${start}, ${id}) < (${cursor.date}, ${cursor.start}, ${cursor.id})`
+    : undefined;
+  const rows = await selectReservationRows(database, and(isOpen(today), followsCursor))
+    .orderBy(desc(date), desc(start), desc(id))
+    .limit(OPEN_RESERVATION_PAGE_SIZE);
+  return attachProducts(database, rows);
+}
