@@ -1,17 +1,15 @@
 import { reloadAppAsync } from 'expo';
 
 import { DevMenuItem } from './DevMenuItem';
-import type { FakeBilling, FakeBillingState } from '../fakes/FakeBilling';
-
-const STATES: FakeBillingState[] = ['free', 'subscribed'];
+import { FAKE_BILLING_STATES, type FakeBilling, type FakeBillingState } from '../fakes/FakeBilling';
 
 export function BillingMenuItems({ billing }: { billing: FakeBilling }) {
-  return STATES.map((state) => (
+  return Object.entries(FAKE_BILLING_STATES).map(([state, description]) => (
     <DevMenuItem
       key={state}
-      label={`Billing: ${state}`}
+      label={`Billing: ${description}`}
       onPress={async () => {
-        await billing.setState(state);
+        await billing.setState(state as FakeBillingState);
         await reloadAppAsync();
       }}
     />

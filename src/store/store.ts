@@ -1,18 +1,25 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
-import type { Preferences } from '@/domain/preferences';
 import type { AppContext } from '@/services/appContext';
 
 import { baseApi } from './api/baseApi';
 import { calendarSlice } from './calendarSlice';
+import { lockSlice } from './lockSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { subscriptionSlice } from './subscriptionSlice';
 
-const rootReducer = combineSlices(baseApi, calendarSlice, preferencesSlice);
+const rootReducer = combineSlices(
+  baseApi,
+  calendarSlice,
+  lockSlice,
+  preferencesSlice,
+  subscriptionSlice,
+);
 
-export function createStore(context: AppContext, preferences: Preferences) {
+export function createStore(context: AppContext, preloadedState: Partial<RootState>) {
   return configureStore({
     reducer: rootReducer,
-    preloadedState: { preferences },
+    preloadedState,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: context },

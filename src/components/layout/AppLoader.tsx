@@ -10,8 +10,12 @@ import type { Adapters } from '@/adapters/adapters';
 import { MIGRATIONS } from '@/db/bundledMigrations';
 import { DEFAULT_PREFERENCES, type Preferences } from '@/domain/preferences';
 import { LanguageProvider } from '@/i18n/LanguageProvider';
+import { initializeInstallation } from '@/services/installation';
 import { openAppContext } from '@/services/openAppContext';
+import { readPasscodeSettings } from '@/services/passcode';
 import { storedPreferences } from '@/services/storedPreferences';
+import { readCachedStatus } from '@/services/subscription';
+import { createLockState } from '@/store/lockSlice';
 import { createStore, type AppStore } from '@/store/store';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
@@ -31,8 +35,11 @@ async function startApp(adapters: Adapters): Promise<StartupResult> {
   let preferences = DEFAULT_PREFERENCES;
   try {
     preferences = await storedPreferences.read(adapters.keyValueStorage);
+    await initializeInstallation(adapters);
+    const lock = createLockState(await readPasscodeSettings(adapters));
+    const subscription = await readCachedStatus(adapters);
     const context = await openAppContext(adapters, MIGRATIONS);
-    return { status: 'ready', store: createStore(context, preferences) };
+    return { status: 'ready', store: createStore(context, { preferences, lock, subscription }) };
   } catch (error) {
     console.error('Startup failed', error);
     return { status: 'failed', preferences };

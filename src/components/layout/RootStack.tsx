@@ -3,6 +3,8 @@ import { useMemo } from 'react';
 
 import { useTheme } from '@/theme/ThemeProvider';
 
+import { AppEffects } from './AppEffects';
+
 /** No route is a native modal, because a native modal would render above the lock screen. */
 export function RootStack() {
   const { scheme, colors } = useTheme();
@@ -14,6 +16,7 @@ export function RootStack() {
   return (
     <ThemeProvider value={navigationTheme}>
       <Stack screenOptions={{ headerShown: false }} />
+      <AppEffects />
     </ThemeProvider>
   );
 }

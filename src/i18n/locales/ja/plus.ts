@@ -1,4 +1,62 @@
 import type { Translation } from '../../translation';
 import type { plus as english } from '../en/plus';
 
-export const plus: Translation<typeof english> = {};
+export const plus: Translation<typeof english> = {
+  name: 'Najimi Plus',
+  pill: 'Plus',
+  summary: '通知・ロック・バックアップ・広告なし',
+  defaultLead: 'お店の毎日を、もっと安心に',
+  learnMore: 'Najimi Plus を見る',
+  subscribe: '登録する',
+  restore: '購入を復元',
+  continue: '続ける',
+  ad: { label: '広告', remove: '広告を非表示にする' },
+  features: {
+    multiTagFilter: {
+      title: '複数タグで絞り込み',
+      description: '探しているお客様がすぐ見つかる',
+      lead: '複数のタグで一度に絞り込めます',
+    },
+    reminders: {
+      title: 'リマインダー',
+      description: '予約の最大2日前にお知らせ',
+      lead: '予約の前に通知でお知らせします',
+    },
+    backup: {
+      title: 'バックアップと復元',
+      description: '機種変更や紛失のときも安心',
+      lead: '顧客や売上をバックアップできます',
+    },
+    passcode: {
+      title: 'パスコードロック',
+      description: 'お客様の情報をしっかり守る',
+      lead: 'パスコードでアプリをロックできます',
+    },
+    noAds: {
+      title: '広告なし',
+      description: '画面を広く、すっきり使える',
+      lead: '広告なしで使えます',
+    },
+  },
+  subscribed: { title: 'Najimi Plus へようこそ', lead: 'すべての機能が使えるようになりました' },
+  notices: {
+    pending: 'ストアの応答を待っています…',
+    cancelled: '購入をキャンセルしました。料金はかかりません。',
+    nothingToRestore: 'このストアアカウントに、有効な登録は見つかりませんでした。',
+    failed: 'ストアでの手続きを完了できませんでした。もう一度お試しください。',
+    unavailable: 'このバージョンの Najimi では購入できません。',
+  },
+  subscription: {
+    title: 'サブスクリプション',
+    freePlan: '無料プラン',
+    states: { free: '現在のプラン', active: '利用中', lapsed: '期限切れ' },
+    freeSummary: '顧客・予約・売上は件数無制限',
+    activeUntil: '{{date}}まで有効',
+    endedOn: '{{date}}に終了しました',
+    included: 'ご利用中の機能',
+    notIncluded: 'Najimi Plus でできること',
+    activeNote: '変更や解約は、ストアアカウントのサブスクリプション設定から行えます。',
+    lapsedNote:
+      '記録はすべて残っています。設定済みのパスコードとリマインダーはそのまま使え、書き出しはいつでも無料です。',
+  },
+};
