@@ -17,10 +17,6 @@ export interface Overlap extends TimeSlot {
 export const DEFAULT_DURATION_MINUTES = MINUTES_PER_HOUR;
 export const ALL_DAY_RANGE: TimeRange = { start: 0, end: MINUTES_PER_DAY };
 
-export function isAllDay({ start, end }: TimeRange): boolean {
-  return start === ALL_DAY_RANGE.start && end === ALL_DAY_RANGE.end;
-}
-
 /** The range ends at 24:00 at the latest. */
 export function createTimeRange(start: MinuteOfDay, durationMinutes: number): TimeRange {
   return { start, end: Math.min(start + durationMinutes, MINUTES_PER_DAY) };

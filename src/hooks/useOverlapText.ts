@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { LocalDate } from '@/domain/date';
+import { isAllDay } from '@/domain/schedule';
 import { formatTimeRange } from '@/domain/time';
-import { isAllDay, type Overlap } from '@/domain/timeSlot';
+import type { Overlap } from '@/domain/timeSlot';
 
 import { useFormatDate } from './useFormatDate';
 

@@ -19,7 +19,6 @@ export const reservation = {
     saveBeforeSharing: 'Save your changes first, so that the message has the right details.',
   },
   customer: {
-    label: 'Customer',
     choose: 'Choose a customer',
     chooseHint: 'Search, or type a new name',
     new: 'New customer',
@@ -42,6 +41,7 @@ export const reservation = {
     reading: 'Reading (optional)',
     phone: 'Phone (optional)',
     confirm: 'Add customer',
+    backToSearch: 'Back to search',
     showMore: 'Show more',
     emptyTitle: 'No customers yet',
     emptyMessage: 'Type a name above. It becomes a customer when you save.',

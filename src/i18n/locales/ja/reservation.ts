@@ -22,7 +22,6 @@ export const reservation: Translation<typeof english> = {
     saveBeforeSharing: '正しい内容で送れるよう、先に変更を保存してください。',
   },
   customer: {
-    label: '顧客',
     choose: 'お客様を選ぶ',
     chooseHint: '検索するか、新しいお名前を入力',
     new: '新規のお客様',
@@ -44,6 +43,7 @@ export const reservation: Translation<typeof english> = {
     reading: 'ふりがな（任意）',
     phone: '電話番号（任意）',
     confirm: 'このお客様を追加',
+    backToSearch: '検索に戻る',
     showMore: 'さらに表示',
     emptyTitle: 'まだ顧客がいません',
     emptyMessage: '上の欄にお名前を入力してください。保存すると顧客に登録されます。',

@@ -1,0 +1,125 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { SearchField } from '@/components/common/SearchField';
+import { Sheet } from '@/components/common/Sheet';
+import {
+  newCustomerSchema,
+  type CustomerSelection,
+  type NewCustomer,
+} from '@/domain/customerSelection';
+import { useListCustomersByNameQuery } from '@/store/api/customerNameApi';
+
+import { CustomerPickerGroup, CustomerPickerResults } from './CustomerPickerResults';
+import { NewCustomerForm } from './NewCustomerForm';
+
+interface NewCustomerRowsProps {
+  name: string;
+  hasNameMatch: boolean;
+  onAdd: (customer: NewCustomer) => void;
+  onEdit: (customer: NewCustomer) => void;
+}
+
+function NewCustomerRows({ name, hasNameMatch, onAdd, onEdit }: NewCustomerRowsProps) {
+  const { t } = useTranslation();
+  const customer = { name, nameReading: null, phone: null };
+  const isNameValid = newCustomerSchema.shape.name.safeParse(name).success;
+  return (
+    <>
+      <ListRow
+        leading={<IconTile icon="account-plus" tone="accent" size={40} />}
+        title={t('reservation.picker.add', { name })}
+        subtitle={t(
+          hasNameMatch ? 'reservation.picker.addNamesakeHint' : 'reservation.picker.addHint',
+        )}
+        hasChevron={false}
+        onPress={() => (isNameValid ? onAdd(customer) : onEdit(customer))}
+      />
+      <ListRow
+        leading={<IconTile icon="card-account-phone-outline" tone="info" size={40} />}
+        title={t('reservation.picker.addDetails')}
+        onPress={() => onEdit(customer)}
+      />
+    </>
+  );
+}
+
+interface CustomerPickerSheetProps {
+  title?: string;
+  /** The current selection. A new customer reopens in their form. */
+  value?: CustomerSelection | null;
+  /** Offers to register the typed name. Defaults to true. */
+  canCreate?: boolean;
+  excludedId?: string;
+  onSelect: (selection: CustomerSelection) => void;
+  onClose: () => void;
+  /** Further rows above the search results. A function receives the typed text. */
+  children?: ReactNode | ((searchText: string) => ReactNode);
+}
+
+/** Chooses an existing customer or describes a new one; it closes on selection. */
+export function CustomerPickerSheet({
+  title,
+  value,
+  canCreate = true,
+  excludedId,
+  onSelect,
+  onClose,
+  children,
+}: CustomerPickerSheetProps) {
+  const { t } = useTranslation();
+  const [inputText, setInputText] = useState('');
+  const [draft, setDraft] = useState<NewCustomer | null>(value?.type === 'new' ? value : null);
+  const searchText = inputText.trim();
+  const nameQuery = useListCustomersByNameQuery(searchText);
+  const nameMatches = (nameQuery.data ?? []).filter(({ id }) => id !== excludedId);
+
+  function selectExisting(id: string) {
+    onClose();
+    onSelect({ type: 'existing', id });
+  }
+
+  function selectNew(customer: NewCustomer) {
+    onClose();
+    onSelect({ type: 'new', ...customer });
+  }
+
+  if (draft) {
+    return (
+      <Sheet title={t('reservation.customer.new')} onClose={onClose} isFullHeight>
+        <NewCustomerForm initialValues={draft} onSubmit={selectNew} onBack={() => setDraft(null)} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet title={title ?? t('reservation.customer.choose')} onClose={onClose} isFullHeight>
+      <SearchField
+        label={t(canCreate ? 'reservation.picker.search' : 'reservation.picker.searchExisting')}
+        text={inputText}
+        onChangeText={setInputText}
+      />
+      <CustomerPickerGroup
+        title={t('reservation.picker.sameName')}
+        customers={nameMatches}
+        onSelect={selectExisting}
+      />
+      {canCreate && searchText !== '' && (
+        <NewCustomerRows
+          name={searchText}
+          hasNameMatch={nameMatches.length > 0}
+          onAdd={selectNew}
+          onEdit={setDraft}
+        />
+      )}
+      {typeof children === 'function' ? children(searchText) : children}
+      <CustomerPickerResults
+        searchText={searchText}
+        excludedIds={[excludedId ?? [], nameMatches.map(({ id }) => id)].flat()}
+        canCreate={canCreate}
+        onSelect={selectExisting}
+      />
+    </Sheet>
+  );
+}
