@@ -6,6 +6,7 @@ import { MINUTES_PER_DAY, toMinuteOfDay, type MinuteOfDay } from './time';
 export const PAY_METHODS = ['cash', 'card', 'other'] as const;
 export type PayMethod = (typeof PAY_METHODS)[number];
 
+export const DEFAULT_PAY_METHOD: PayMethod = 'cash';
 export const MAX_LINE_QUANTITY = 999;
 
 export interface SaleLine {
@@ -31,8 +32,12 @@ export interface Sale {
 /** The values that a save writes; the total is derived from them. */
 export type SaleInput = Omit<Sale, 'total'>;
 
-/** The initial values of the sale form. `id` is absent until the sale has been saved. */
-export type SaleDraft = Omit<SaleInput, 'id'> & { id?: string };
+/** The initial values of the sale form: a saved sale, or the defaults of a new one. */
+export type SaleDraft = Sale | Omit<SaleInput, 'id'>;
+
+export function isSavedSale(draft: SaleDraft): draft is Sale {
+  return 'id' in draft;
+}
 
 export function calculateSubtotal(lines: SaleLine[]): number {
   return lines.reduce((subtotal, { unitPrice, qty }) => subtotal + unitPrice * qty, 0);

@@ -2,6 +2,7 @@ export const receipt = {
   title: 'Receipt',
   recipient: 'Received from',
   purpose: 'In payment for',
+  defaultPurpose: 'goods and services',
   share: 'Share PDF',
   fileName: 'receipt-{{date}}-{{number}}.pdf',
   missingShop: 'Add your shop’s name to print it on receipts.',
@@ -13,6 +14,7 @@ export const receipt = {
     acknowledgement: 'Received with thanks.',
     taxIncluded: 'Tax included',
     amount: 'Amount',
+    payMethod: 'Payment method: {{payMethod}}',
     phone: 'Tel. {{phone}}',
   },
   shop: {

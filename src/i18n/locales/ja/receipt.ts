@@ -5,6 +5,7 @@ export const receipt: Translation<typeof english> = {
   title: '領収書',
   recipient: '宛名',
   purpose: '但し書き',
+  defaultPurpose: 'サービス・商品代',
   share: 'PDFを共有',
   fileName: '領収書-{{date}}-{{number}}.pdf',
   missingShop: '店名を登録すると、領収書に印字されます。',
@@ -16,6 +17,7 @@ export const receipt: Translation<typeof english> = {
     acknowledgement: '上記正に領収いたしました。',
     taxIncluded: '税込',
     amount: '金額',
+    payMethod: 'お支払い方法：{{payMethod}}',
     phone: 'TEL {{phone}}',
   },
   shop: {

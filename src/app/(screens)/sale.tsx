@@ -1,0 +1,1 @@
+export { SaleEditScreen as default } from '@/components/sale/SaleEditScreen';

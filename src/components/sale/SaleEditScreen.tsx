@@ -1,0 +1,123 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { FormLoader } from '@/components/layout/FormLoader';
+import { FormScreen } from '@/components/layout/FormScreen';
+import { formatYen } from '@/domain/money';
+import { isSavedSale, type Sale, type SaleDraft } from '@/domain/sale';
+import { useAction } from '@/hooks/useAction';
+import { useDialog } from '@/hooks/useDialog';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useRecordId } from '@/hooks/useRecordId';
+import { textParam, useRouteParams } from '@/hooks/useRouteParams';
+import { useSnackbar } from '@/hooks/useSnackbar';
+import { useSubmit } from '@/hooks/useSubmit';
+import { routes } from '@/navigation/routes';
+import { useGetCustomerQuery } from '@/store/api/customerApi';
+import {
+  useDeleteSaleMutation,
+  useGetSaleDraftQuery,
+  useSaveSaleMutation,
+} from '@/store/api/saleApi';
+
+import { SaleCustomerField } from './SaleCustomerField';
+import { SaleLinesSection } from './SaleLinesSection';
+import { SalePaymentFields } from './SalePaymentFields';
+import { SaleTotalsCard } from './SaleTotalsCard';
+import { SavedSaleActions } from './SavedSaleActions';
+import { useSaleAmounts, useSaleForm } from './useSaleForm';
+
+function useDeleteSaleAction(onDeleted: () => void) {
+  const { t } = useTranslation();
+  const { showSuccess } = useSnackbar();
+  const { requestConfirmation } = useDialog();
+  const [deleteSale] = useDeleteSaleMutation();
+
+  return useAction(async ({ id, total, reservationId }: Sale) => {
+    const isConfirmed = await requestConfirmation({
+      title: t('sale.deleteDialog.title'),
+      message: t(`sale.deleteDialog.${reservationId ? 'messageWithReservation' : 'message'}`, {
+        total: formatYen(total),
+      }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteSale(id).unwrap();
+    showSuccess(t('common.deleted'));
+    onDeleted();
+  });
+}
+
+function SaleEditor({ draft }: { draft: SaleDraft }) {
+  const { t } = useTranslation();
+  const { showSuccess } = useSnackbar();
+  const [saveSale] = useSaveSaleMutation();
+  const savedSale = isSavedSale(draft) ? draft : undefined;
+  const id = useRecordId(savedSale?.id);
+  const form = useSaleForm(draft);
+  const { isDirty } = form.formState;
+  const total = formatYen(useSaleAmounts(form).total);
+  const leaveScreen = useLeaveGuard(isDirty);
+  const deleteAction = useDeleteSaleAction(leaveScreen);
+  const { data: initialCustomer } = useGetCustomerQuery(draft.customerId ?? skipToken);
+  const deletedCustomerId = initialCustomer?.deleted ? initialCustomer.id : undefined;
+
+  function bookNextVisit() {
+    router.push(routes.editReservation({ previousSaleId: id }));
+  }
+
+  const saveAction = useSubmit(form, async (values) => {
+    await saveSale({ id, reservationId: draft.reservationId, ...values }).unwrap();
+    const { customer } = values;
+    const canBook = customer && (customer.type === 'new' || customer.id !== deletedCustomerId);
+    showSuccess(
+      t('sale.form.saved', { total }),
+      canBook && !savedSale
+        ? { label: t('sale.bookNextVisit'), onPress: bookNextVisit }
+        : undefined,
+    );
+    leaveScreen();
+  });
+
+  return (
+    <FormScreen
+      title={t(savedSale ? 'sale.title' : 'sale.newTitle')}
+      onDelete={savedSale && (() => deleteAction.run(savedSale))}
+      footer={
+        <Button
+          label={t('sale.form.save', { total })}
+          onPress={saveAction.run}
+          isLoading={saveAction.isRunning}
+          className="flex-1"
+        />
+      }
+    >
+      <SaleCustomerField form={form} draft={draft} />
+      {savedSale && (
+        <SavedSaleActions
+          sale={savedSale}
+          customer={initialCustomer?.deleted === false ? initialCustomer : undefined}
+          hasUnsavedChanges={isDirty}
+          onBookNextVisit={bookNextVisit}
+        />
+      )}
+      <SaleLinesSection form={form} />
+      <SaleTotalsCard form={form} />
+      <SalePaymentFields form={form} />
+    </FormScreen>
+  );
+}
+
+export function SaleEditScreen() {
+  const { t } = useTranslation();
+  const source = useRouteParams({ id: textParam, reservationId: textParam });
+  const draftQuery = useGetSaleDraftQuery(source);
+  return (
+    <FormLoader title={t(source.id ? 'sale.title' : 'sale.newTitle')} query={draftQuery}>
+      {(draft) => <SaleEditor draft={draft} />}
+    </FormLoader>
+  );
+}

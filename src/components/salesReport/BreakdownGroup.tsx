@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Text } from '@/components/common/Text';
+import { formatYen } from '@/domain/money';
+
+export interface BreakdownRow {
+  key: string;
+  label: string;
+  detail?: string;
+  total: number;
+  /** A row that sums the remainder has no bar. */
+  isRemainder?: boolean;
+  onPress?: () => void;
+}
+
+function RowContent({ row, maxTotal }: { row: BreakdownRow; maxTotal: number }) {
+  return (
+    <>
+      <View className="flex-row items-baseline gap-2">
+        <Text color={row.isRemainder ? 'muted' : 'text'} numberOfLines={2} className="shrink">
+          {row.label}
+        </Text>
+        <Text variant="caption" color="muted" className="grow">
+          {row.detail}
+        </Text>
+        <Text isBold={!row.isRemainder}>{formatYen(row.total)}</Text>
+      </View>
+      {!row.isRemainder && (
+        <View className="h-1.5 rounded-full bg-inset">
+          <View
+            className="h-1.5 rounded-full bg-accent"
+            style={{ width: `${(row.total / maxTotal) * 100}%` }}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const ROW_CLASS_NAME = 'min-h-11 justify-center gap-1 py-1.5';
+
+interface BreakdownGroupProps {
+  title: string;
+  rows: BreakdownRow[];
+  total: number;
+}
+
+export function BreakdownGroup({ title, rows, total }: BreakdownGroupProps) {
+  const { t } = useTranslation();
+  const maxTotal = Math.max(1, ...rows.map((row) => (row.isRemainder ? 0 : row.total)));
+  return (
+    <View role="group" aria-label={title} className="rounded-card border border-border px-4 pt-3">
+      <Text role="heading" variant="secondary" isBold color="muted">
+        {title}
+      </Text>
+      {rows.map((row) =>
+        row.onPress ? (
+          <Pressable
+            key={row.key}
+            role="button"
+            onPress={row.onPress}
+            className={`${ROW_CLASS_NAME} active:opacity-60`}
+          >
+            <RowContent row={row} maxTotal={maxTotal} />
+          </Pressable>
+        ) : (
+          <View key={row.key} accessible className={ROW_CLASS_NAME}>
+            <RowContent row={row} maxTotal={maxTotal} />
+          </View>
+        ),
+      )}
+      <View accessible className="mt-2 flex-row justify-between border-t border-border py-3">
+        <Text isBold>{t('sale.total')}</Text>
+        <Text isBold>{formatYen(total)}</Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,109 @@
+import { and, desc, eq, isNotNull, isNull, max, sql } from 'drizzle-orm';
+
+import type { DateRange } from '@/domain/date';
+import type { SalesBreakdown, SalesTotal } from '@/domain/salesReport';
+
+import type { Queryable } from './database';
+import { isSaleInSpan, salesTotalColumns, sumSales } from './salesSummaryRepository';
+import { customers } from './schema/customers';
+import { saleLines, sales } from './schema/sales';
+
+const TOP_ITEM_COUNT = 20;
+const TOP_CUSTOMER_COUNT = 10;
+
+function sumBy<Row>(rows: Row[], getValue: (row: Row) => number): number {
+  return rows.reduce((sum, row) => sum + getValue(row), 0);
+}
+
+function listPayMethodTotals(database: Queryable, range: DateRange) {
+  return database
+    .select({ payMethod: sales.payMethod, ...salesTotalColumns })
+    .from(sales)
+    .where(isSaleInSpan(range))
+    .groupBy(sales.payMethod)
+    .orderBy(desc(salesTotalColumns.total));
+}
+
+/** Groups lines by product, and free-text lines by name. */
+async function getItemBreakdown(
+  database: Queryable,
+  range: DateRange,
+  periodTotal: number,
+): Promise<SalesBreakdown['items']> {
+  const key = sql<string>`coalesce(${saleLines.productId}, ${saleLines.nameSnapshot})`;
+  const total = sql<number>`sum(${saleLines.unitPrice} * ${saleLines.qty})`;
+  const rows = await database
+    .select({
+      key,
+      total,
+      quantity: sql<number>`sum(${saleLines.qty})`,
+      // With max(), SQLite reads `name` from the latest sale, so a renamed product has its new name.
+      lastDate: max(sales.date),
+      name: saleLines.nameSnapshot,
+      allItemsTotal: sql<number>`sum(${total}) over ()`,
+    })
+    .from(sales)
+    .innerJoin(saleLines, eq(saleLines.saleId, sales.id))
+    .where(isSaleInSpan(range))
+    .groupBy(key)
+    .orderBy(desc(total), saleLines.nameSnapshot)
+    .limit(TOP_ITEM_COUNT);
+
+  const subtotal = rows[0]?.allItemsTotal ?? 0;
+  return {
+    top: rows.map(({ lastDate, allItemsTotal, ...item }) => item),
+    otherTotal: subtotal - sumBy(rows, (row) => row.total),
+    discountTotal: periodTotal - subtotal,
+  };
+}
+
+async function getCustomerBreakdown(
+  database: Queryable,
+  range: DateRange,
+  period: SalesTotal,
+): Promise<SalesBreakdown['customers']> {
+  const totals = database
+    .select({
+      customerId: sales.customerId,
+      total: salesTotalColumns.total.as('customer_total'),
+      saleCount: salesTotalColumns.saleCount.as('sale_count'),
+    })
+    .from(sales)
+    .where(and(isSaleInSpan(range), isNotNull(sales.customerId)))
+    .groupBy(sales.customerId)
+    .as('totals');
+  const top = await database
+    .select({
+      customerId: customers.id,
+      name: customers.name,
+      total: totals.total,
+      saleCount: totals.saleCount,
+    })
+    .from(totals)
+    // A cross join fixes the join order, so that only the period's customers are read.
+    .crossJoin(customers)
+    .where(and(eq(customers.id, totals.customerId), eq(customers.deleted, false)))
+    .orderBy(desc(totals.total), customers.sortKey)
+    .limit(TOP_CUSTOMER_COUNT);
+  const walkIns = await sumSales(database, and(isSaleInSpan(range), isNull(sales.customerId)));
+
+  const listed = [...top, walkIns];
+  const other = {
+    total: period.total - sumBy(listed, (row) => row.total),
+    saleCount: period.saleCount - sumBy(listed, (row) => row.saleCount),
+  };
+  return { top, other, walkIns };
+}
+
+export async function getSalesBreakdown(
+  database: Queryable,
+  range: DateRange,
+): Promise<SalesBreakdown> {
+  const period = await sumSales(database, isSaleInSpan(range));
+  return {
+    total: period.total,
+    payMethods: await listPayMethodTotals(database, range),
+    items: await getItemBreakdown(database, range, period.total),
+    customers: await getCustomerBreakdown(database, range, period),
+  };
+}
