@@ -1,3 +1,7 @@
-import { devicePhotoPicker, type PhotoPicker } from '@/adapters/photoPicker';
+import { createPhotoPicker } from '@/adapters/photoPicker';
 
-export const browserPhotoPicker: PhotoPicker = devicePhotoPicker;
+/** The real picker and compression; a browser's temporary files are object URLs. */
+export const browserPhotoPicker = createPhotoPicker({
+  read: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+  delete: (uri) => URL.revokeObjectURL(uri),
+});

@@ -6,6 +6,7 @@ import type { PhotoStorage } from '@/adapters/photoStorage';
 export function createBrowserPhotoStorage(): PhotoStorage {
   const store = createStore('najimi-photos', 'photos');
   const getFile = (hash: string) => get<File>(hash, store);
+  const objectUrls = new Map<string, string>();
 
   return {
     write: (hash, bytes) => set(hash, new File([bytes], hash, { type: 'image/jpeg' }), store),
@@ -15,7 +16,10 @@ export function createBrowserPhotoStorage(): PhotoStorage {
     },
     async getUri(hash) {
       const file = await getFile(hash);
-      return file ? URL.createObjectURL(file) : null;
+      if (!file) return null;
+      const objectUrl = objectUrls.get(hash) ?? URL.createObjectURL(file);
+      objectUrls.set(hash, objectUrl);
+      return objectUrl;
     },
     async list() {
       const files = await entries<string, File>(store);

@@ -14,7 +14,10 @@ export const CHART_TEMPLATE_FIELDS = {
 export type ChartFieldKey = (typeof CHART_TEMPLATE_FIELDS)[ChartTemplate][number];
 export type ChartFields = Partial<Record<ChartFieldKey, string>>;
 
+export const CHART_FIELD_KEYS: ChartFieldKey[] = Object.values(CHART_TEMPLATE_FIELDS).flat();
+
 export const MAX_CHART_PHOTO_COUNT = 6;
+export const MAX_PAIN_LEVEL = 10;
 
 export interface Chart {
   id: string;
@@ -25,4 +28,15 @@ export interface Chart {
   body: string;
   photoHashes: string[];
   updatedAt: string;
+}
+
+export type ChartInput = Omit<Chart, 'updatedAt'>;
+
+/** Returns the template's own keys, then the keys of other templates that have text in `fields`. */
+export function listChartFieldKeys(template: ChartTemplate, fields: ChartFields) {
+  const templateKeys: readonly ChartFieldKey[] = CHART_TEMPLATE_FIELDS[template];
+  const otherKeys = CHART_FIELD_KEYS.filter(
+    (key) => !templateKeys.includes(key) && Boolean(fields[key]?.trim()),
+  );
+  return { templateKeys, otherKeys };
 }

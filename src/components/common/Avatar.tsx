@@ -1,6 +1,8 @@
-import { View } from 'react-native';
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
 
 import { getInitials } from '@/domain/initials';
+import { usePhotoUri } from '@/hooks/usePhotoUri';
 import { TONES, type Tone } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
 
@@ -15,6 +17,13 @@ function getAvatarTone(name: string): Tone {
   return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'accent';
 }
 
+/** Covers the initials, which therefore show while the photo loads and when its file is missing. */
+function AvatarPhoto({ hash }: { hash: string }) {
+  const uri = usePhotoUri(hash);
+  if (!uri) return null;
+  return <Image source={{ uri }} recyclingKey={hash} alt="" style={StyleSheet.absoluteFill} />;
+}
+
 interface AvatarProps {
   /** Empty for a walk-in or a deleted customer. */
   name: string;
@@ -22,7 +31,7 @@ interface AvatarProps {
   size?: number;
 }
 
-export function Avatar({ name, size = 44 }: AvatarProps) {
+export function Avatar({ name, photoHash, size = 44 }: AvatarProps) {
   const { colors } = useTheme();
   const { foreground, tint } = TONES[name === '' ? 'neutral' : getAvatarTone(name)];
   return (
@@ -43,6 +52,7 @@ export function Avatar({ name, size = 44 }: AvatarProps) {
           {getInitials(name)}
         </Text>
       )}
+      {photoHash && <AvatarPhoto hash={photoHash} />}
     </View>
   );
 }

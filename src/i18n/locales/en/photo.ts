@@ -8,8 +8,6 @@ export const photo = {
   view: 'View photo',
   position: 'Photo {{number}} of {{total}}',
   counter: '{{number}} / {{total}}',
-  previous: 'Previous photo',
-  next: 'Next photo',
   saving: 'Adding photo',
   missing: 'This photo is not on this phone',
   missingHint: 'Restoring a backup that has it brings it back.',
@@ -18,22 +16,17 @@ export const photo = {
   recovered: 'The photo you chose before Najimi restarted has been added.',
   camera: {
     title: 'Camera',
+    failed: 'The photo could not be taken. Please try again.',
     shutter: 'Take photo',
     flip: 'Switch camera',
     retake: 'Retake',
     use: 'Use photo',
     preview: 'The photo you took',
-    unavailable:
-      'The camera could not start. Close other apps that use it, or choose a photo from the library.',
+    unavailableTitle: 'The camera could not start',
+    unavailable: 'Close other apps that use it, or choose a photo from the library.',
   },
-  denied: {
-    camera: {
-      title: 'Allow access to the camera',
-      message: 'To take photos, open Settings and turn on Camera for Najimi.',
-    },
-    library: {
-      title: 'Allow access to your photos',
-      message: 'To choose photos, open Settings and turn on Photos for Najimi.',
-    },
+  cameraDenied: {
+    title: 'Allow access to the camera',
+    message: 'To take photos, open Settings and turn on Camera for Najimi.',
   },
 } as const;

@@ -11,8 +11,6 @@ export const photo: Translation<typeof english> = {
   view: '写真を見る',
   position: '写真 {{total}}枚中{{number}}枚目',
   counter: '{{number}} / {{total}}',
-  previous: '前の写真',
-  next: '次の写真',
   saving: '写真を追加しています',
   missing: 'この写真は端末にありません',
   missingHint: 'この写真を含むバックアップを復元すると表示されます。',
@@ -20,22 +18,17 @@ export const photo: Translation<typeof english> = {
   recovered: 'アプリの再起動前に選んだ写真を追加しました。',
   camera: {
     title: 'カメラ',
+    failed: '撮影できませんでした。もう一度お試しください。',
     shutter: '撮影',
     flip: 'カメラを切り替える',
     retake: '撮り直す',
     use: 'この写真を使う',
     preview: '撮影した写真',
-    unavailable:
-      'カメラを起動できませんでした。カメラを使っているほかのアプリを閉じるか、ライブラリから写真を選んでください。',
+    unavailableTitle: 'カメラを起動できませんでした',
+    unavailable: 'カメラを使っているほかのアプリを閉じるか、ライブラリから写真を選んでください。',
   },
-  denied: {
-    camera: {
-      title: 'カメラへのアクセスを許可してください',
-      message: '撮影するには、端末の設定でNajimiの「カメラ」をオンにしてください。',
-    },
-    library: {
-      title: '写真へのアクセスを許可してください',
-      message: '写真を選ぶには、端末の設定でNajimiの「写真」をオンにしてください。',
-    },
+  cameraDenied: {
+    title: 'カメラへのアクセスを許可してください',
+    message: '撮影するには、端末の設定でNajimiの「カメラ」をオンにしてください。',
   },
 };

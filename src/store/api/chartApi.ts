@@ -1,0 +1,57 @@
+import { countCharts, deleteChart, findLatestChart, listCharts } from '@/db/chartRepository';
+import type { Chart, ChartInput } from '@/domain/chart';
+import {
+  loadChartEditorData,
+  saveCustomerChart,
+  type ChartEditorData,
+  type ChartEditorTarget,
+} from '@/services/charts';
+
+import { baseApi, createQueryFn } from './baseApi';
+
+const PAGE_SIZE = 20;
+
+const chartApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    listCharts: build.infiniteQuery<Chart[], { customerId: string }, number>({
+      infiniteQueryOptions: {
+        initialPageParam: 0,
+        getNextPageParam: (lastPage, _pages, lastOffset) =>
+          lastPage.length < PAGE_SIZE ? undefined : lastOffset + PAGE_SIZE,
+      },
+      queryFn: createQueryFn(({ database }, { queryArg, pageParam }) =>
+        listCharts(database, queryArg.customerId, { limit: PAGE_SIZE, offset: pageParam }),
+      ),
+      providesTags: ['Chart'],
+    }),
+    countCharts: build.query<number, string>({
+      queryFn: createQueryFn(({ database }, customerId) => countCharts(database, customerId)),
+      providesTags: ['Chart'],
+    }),
+    getLatestChart: build.query<Chart | null, string>({
+      queryFn: createQueryFn(({ database }, customerId) => findLatestChart(database, customerId)),
+      providesTags: ['Chart'],
+    }),
+    getChartEditorData: build.query<ChartEditorData | null, ChartEditorTarget>({
+      queryFn: createQueryFn(loadChartEditorData),
+      providesTags: ['Chart', 'Customer'],
+    }),
+    saveChart: build.mutation<void, ChartInput>({
+      queryFn: createQueryFn(saveCustomerChart),
+      invalidatesTags: ['Chart'],
+    }),
+    deleteChart: build.mutation<void, string>({
+      queryFn: createQueryFn(({ database }, chartId) => deleteChart(database, chartId)),
+      invalidatesTags: ['Chart'],
+    }),
+  }),
+});
+
+export const {
+  useListChartsInfiniteQuery,
+  useCountChartsQuery,
+  useGetLatestChartQuery,
+  useGetChartEditorDataQuery,
+  useSaveChartMutation,
+  useDeleteChartMutation,
+} = chartApi;
