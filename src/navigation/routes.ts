@@ -40,8 +40,12 @@ export const routes = {
     previousReservationId?: string;
     previousSaleId?: string;
   }) => buildHref('/reservation', params),
-  editBlockedTime: (params: { id?: string; date?: LocalDate; start?: MinuteOfDay }) =>
-    buildHref('/blocked-time', params),
+  editBlockedTime: (params: {
+    id?: string;
+    date?: LocalDate;
+    start?: MinuteOfDay;
+    title?: string;
+  }) => buildHref('/blocked-time', params),
   customer: (id: string) => buildHref('/customer', { id }),
   editCustomer: (params: { id?: string; name?: string }) => buildHref('/customer/edit', params),
   mergeCustomers: (params: { id: string; otherId?: string }) =>

@@ -12,9 +12,16 @@ interface SearchFieldProps {
   /** The text last reported through `onChangeText`. To replace it, remount with a new `key`. */
   text: string;
   onChangeText: (text: string) => void;
+  onSubmit?: () => void;
 }
 
-export function SearchField({ label, placeholder = label, text, onChangeText }: SearchFieldProps) {
+export function SearchField({
+  label,
+  placeholder = label,
+  text,
+  onChangeText,
+  onSubmit,
+}: SearchFieldProps) {
   const { t } = useTranslation();
   const inputRef = useRef<NativeTextInput>(null);
 
@@ -33,6 +40,7 @@ export function SearchField({ label, placeholder = label, text, onChangeText }: 
         placeholder={placeholder}
         defaultValue={text}
         onChangeText={onChangeText}
+        onSubmitEditing={onSubmit}
         autoCapitalize="none"
         enterKeyHint="search"
         style={{ flex: 1, minHeight: 46 }}
