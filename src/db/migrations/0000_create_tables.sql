@@ -31,6 +31,7 @@ CREATE TABLE `charts` (
 );
 --> statement-breakpoint
 CREATE INDEX `charts_customer_index` ON `charts` (`customer_id`,`date`,`created_at`);--> statement-breakpoint
+CREATE INDEX `charts_date_index` ON `charts` (`date`);--> statement-breakpoint
 CREATE TABLE `custom_items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`label` text NOT NULL,

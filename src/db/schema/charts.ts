@@ -22,6 +22,7 @@ export const charts = sqliteTable(
   },
   (table) => [
     index('charts_customer_index').on(table.customerId, table.date, table.createdAt),
+    index('charts_date_index').on(table.date),
     check('charts_date_check', isValidDate(table.date)),
     check('charts_template_check', isOneOf(table.template, CHART_TEMPLATES)),
   ],
