@@ -1,13 +1,1 @@
-import { useTranslation } from 'react-i18next';
-
-import { TabHeader, TabTitle } from '@/components/layout/Header';
-import { Screen } from '@/components/layout/Screen';
-
-export default function CalendarRoute() {
-  const { t } = useTranslation();
-  return (
-    <Screen>
-      <TabHeader title={<TabTitle title={t('common.tabs.calendar')} />} />
-    </Screen>
-  );
-}
+export { CalendarScreen as default } from '@/components/calendar/CalendarScreen';

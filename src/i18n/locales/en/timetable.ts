@@ -1,1 +1,9 @@
-export const timetable = {} as const;
+export const timetable = {
+  blockTime: 'Block time',
+  addAt: 'Add a reservation at {{time}}',
+  currentTime: 'Now, {{time}}',
+  emptyHint: 'Tap a time to add a reservation',
+  rescheduled: 'Changed to {{time}}',
+  rescheduledWithOverlap: 'Changed to {{time}}. {{warning}}',
+  restored: 'Back at {{time}}',
+} as const;

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+
+import { Screen, ScreenScrollView } from '@/components/layout/Screen';
+import { getDefaultDate } from '@/domain/calendar';
+import { getToday, toYearMonth, type YearMonth } from '@/domain/date';
+import { routes } from '@/navigation/routes';
+
+import { Agenda } from './Agenda';
+import { CalendarHeader } from './CalendarHeader';
+import { MonthPager } from './MonthPager';
+import { OpenReservationsNotice } from './OpenReservationsNotice';
+import { useSelectDate, useSelectedDate } from './useSelectedDate';
+
+export function CalendarScreen() {
+  const selectedDate = useSelectedDate();
+  const selectDate = useSelectDate();
+
+  function showMonth(month: YearMonth) {
+    selectDate(getDefaultDate(month, getToday()));
+  }
+
+  function openNewReservation() {
+    router.navigate(routes.editReservation({ date: selectedDate }));
+  }
+
+  return (
+    <Screen>
+      <CalendarHeader
+        month={toYearMonth(selectedDate)}
+        onMonthChange={showMonth}
+        onTodayPress={() => selectDate(getToday())}
+        onAddPress={openNewReservation}
+      />
+      <ScreenScrollView>
+        <MonthPager selectedDate={selectedDate} onMonthChange={showMonth} />
+        <OpenReservationsNotice />
+        <Agenda date={selectedDate} onAddPress={openNewReservation} />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

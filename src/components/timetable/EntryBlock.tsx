@@ -1,0 +1,62 @@
+import { Pressable, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { openEntry } from '@/components/calendar/openEntry';
+import { useScheduleText } from '@/components/calendar/useScheduleText';
+import type { ScheduleEntry } from '@/domain/schedule';
+import type { MinuteOfDay } from '@/domain/time';
+import { isDraggable, type TimetableBlock } from '@/domain/timetable';
+
+import { BlockCard } from './BlockCard';
+import { getDragMode, getFrame } from './geometry';
+import type { BlockDragHandlers } from './useBlockDrag';
+
+const DRAG_DELAY_MS = 350;
+
+interface EntryBlockProps {
+  block: TimetableBlock<ScheduleEntry>;
+  axisStart: MinuteOfDay;
+  isDragged: boolean;
+  dragHandlers: BlockDragHandlers;
+}
+
+export function EntryBlock({ block, axisStart, isDragged, dragHandlers }: EntryBlockProps) {
+  const { describeEntry } = useScheduleText();
+  const { entry, columnIndex, columnCount } = block;
+  const { top, height } = getFrame(block, axisStart);
+
+  const dragGesture = Gesture.Pan()
+    .withTestId(`block-drag-${entry.id}`)
+    .enabled(isDraggable(entry))
+    .activateAfterLongPress(DRAG_DELAY_MS)
+    .runOnJS(true)
+    .onStart(({ y }) => dragHandlers.startDrag(entry, getDragMode(y, height), top + y))
+    .onUpdate(({ translationY }) => dragHandlers.moveDrag(translationY))
+    .onEnd((_event, isSuccess) => dragHandlers.endDrag(isSuccess));
+
+  return (
+    <GestureDetector gesture={dragGesture}>
+      <View
+        testID="timetable-block"
+        collapsable={false}
+        className="absolute pb-0.5 pr-[3px] pt-px"
+        style={{
+          top,
+          height,
+          left: `${(100 * columnIndex) / columnCount}%`,
+          width: `${100 / columnCount}%`,
+          opacity: isDragged ? 0.35 : 1,
+        }}
+      >
+        <Pressable
+          role="button"
+          aria-label={describeEntry(entry)}
+          onPress={() => openEntry(entry)}
+          className="flex-1 active:opacity-70"
+        >
+          <BlockCard entry={entry} height={height} isFullWidth={columnCount === 1} />
+        </Pressable>
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import { useCallback } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { LocalDate } from '@/domain/date';
+import type { ScheduleEntry } from '@/domain/schedule';
+import { toMinuteOfDay, type MinuteOfDay } from '@/domain/time';
+import { getAxisStart, getFocusMinute, layOutBlocks } from '@/domain/timetable';
+import { useToday } from '@/hooks/useClock';
+import { routes } from '@/navigation/routes';
+
+import { CurrentTimeLine } from './CurrentTimeLine';
+import { DraftBlock } from './DraftBlock';
+import { EntryBlock } from './EntryBlock';
+import { HOUR_HEIGHT, toHeight, TOP_PADDING, TRAILING_WIDTH } from './geometry';
+import { HourAxis } from './HourGrid';
+import { SlotSurface } from './SlotSurface';
+import { useBlockDrag } from './useBlockDrag';
+import { useTimetableScroll } from './useTimetableScroll';
+
+// Today opens with the time before now in view, where the visit in progress starts.
+const ELAPSED_TIME_HEIGHT = 2 * HOUR_HEIGHT;
+
+export function Timetable({ date, entries }: { date: LocalDate; entries: ScheduleEntry[] }) {
+  const { bottom } = useSafeAreaInsets();
+  const isToday = date === useToday();
+  const axisStart = getAxisStart(entries);
+  const focusMinute = getFocusMinute(entries, isToday ? toMinuteOfDay(new Date()) : undefined);
+  const scroll = useTimetableScroll(
+    toHeight(focusMinute - axisStart) - (isToday ? ELAPSED_TIME_HEIGHT : 0),
+  );
+  const { scrollRef, scrollProps } = scroll;
+  const { draft, dragHandlers } = useBlockDrag(entries, axisStart, scroll);
+
+  const openNewReservation = useCallback(
+    (start: MinuteOfDay) => router.navigate(routes.editReservation({ date, start })),
+    [date],
+  );
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      {...scrollProps}
+      contentContainerStyle={{ paddingTop: TOP_PADDING, paddingBottom: bottom + TOP_PADDING }}
+    >
+      <View className="flex-row">
+        <HourAxis axisStart={axisStart} onHourPress={openNewReservation} />
+        <View className="flex-1">
+          <SlotSurface axisStart={axisStart} onSlotPress={openNewReservation} />
+          <View style={styles.blockLayer}>
+            {layOutBlocks(entries).map((block) => (
+              <EntryBlock
+                key={block.entry.id}
+                block={block}
+                axisStart={axisStart}
+                isDragged={block.entry === draft?.entry}
+                dragHandlers={dragHandlers}
+              />
+            ))}
+            {draft && <DraftBlock draft={draft} axisStart={axisStart} />}
+          </View>
+        </View>
+        {isToday && <CurrentTimeLine axisStart={axisStart} />}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  blockLayer: {
+    position: 'absolute',
+    top: 0,
+    right: TRAILING_WIDTH,
+    bottom: 0,
+    left: 0,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ScheduleEntry } from '@/domain/schedule';
+import { formatTimeRange, type TimeRange } from '@/domain/time';
+import { useOverlapText } from '@/hooks/useOverlapText';
+import { useSnackbar } from '@/hooks/useSnackbar';
+import { useRescheduleMutation } from '@/store/api/occurrenceApi';
+
+/** Returns a function that stores an entry's new time and reports it, with its overlaps and Undo. */
+export function useRescheduleEntry() {
+  const { t } = useTranslation();
+  const { showSuccess, showWarning, showError } = useSnackbar();
+  const getOverlapText = useOverlapText();
+  const [reschedule] = useRescheduleMutation();
+
+  function saveRange({ kind, id }: ScheduleEntry, { start, end }: TimeRange) {
+    return reschedule({ kind, id, start, end }).unwrap();
+  }
+
+  async function restoreEntry(entry: ScheduleEntry) {
+    await saveRange(entry, entry);
+    showSuccess(t('timetable.restored', { time: formatTimeRange(entry) }));
+  }
+
+  async function moveEntry(entry: ScheduleEntry, range: TimeRange) {
+    const warning = getOverlapText(await saveRange(entry, range), entry.date);
+    const time = formatTimeRange(range);
+    const undoAction = {
+      label: t('common.undo'),
+      onPress: () => void restoreEntry(entry).catch(showError),
+    };
+    if (warning) showWarning(t('timetable.rescheduledWithOverlap', { time, warning }), undoAction);
+    else showSuccess(t('timetable.rescheduled', { time }), undoAction);
+  }
+
+  return function rescheduleEntry(entry: ScheduleEntry, range: TimeRange, onFailure: () => void) {
+    moveEntry(entry, range).catch((error: unknown) => {
+      onFailure();
+      showError(error);
+    });
+  };
+}
