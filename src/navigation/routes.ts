@@ -55,5 +55,6 @@ export const routes = {
   /** `reservationId` prefills a new sale that completes that reservation. */
   editSale: (params: { id?: string; reservationId?: string }) => buildHref('/sale', params),
   editProduct: (params: { id?: string }) => buildHref('/products/edit', params),
+  editCustomItem: (params: { id?: string }) => buildHref('/custom-items/edit', params),
   paywall: (feature?: PaidFeature) => buildHref('/paywall', { feature }),
 } as const;

@@ -30,12 +30,12 @@ export function OptionSheet<Value>({
   return (
     <Sheet title={title} onClose={onClose}>
       <View role="radiogroup" aria-label={title} className="gap-1">
-        {options.map((option) => {
+        {options.map((option, optionIndex) => {
           const isSelected = option.value === value;
           const color = isSelected ? 'accentText' : 'text';
           return (
             <Pressable
-              key={String(option.value)}
+              key={optionIndex}
               role="radio"
               aria-checked={isSelected}
               onPress={() => selectOption(option)}

@@ -10,12 +10,15 @@ export interface TextFieldProps extends TextInputProps {
   error?: string;
   /** Fixed text before the input, such as "¥". */
   prefix?: string;
+  /** Starts a multiline field one line high. */
+  isCompact?: boolean;
 }
 
 export function TextField({
   label,
   error,
   prefix,
+  isCompact = false,
   className,
   onFocus,
   onBlur,
@@ -55,7 +58,7 @@ export function TextField({
               flex: 1,
               paddingTop: 14,
               paddingBottom: 8,
-              minHeight: inputProps.multiline ? 92 : 46,
+              minHeight: inputProps.multiline && !isCompact ? 92 : 46,
             }}
           />
         </View>

@@ -8,15 +8,21 @@ import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
 import { TabHeader, TabTitle } from '@/components/layout/Header';
 import { Screen, ScreenScrollView } from '@/components/layout/Screen';
+import { PasscodeRow } from '@/components/passcode/PasscodeRow';
+import { PlusBanner } from '@/components/plus/PlusBanner';
 import { excludeHiddenProducts } from '@/domain/product';
 import { routes } from '@/navigation/routes';
+import { useListCustomItemsQuery } from '@/store/api/customItemApi';
 import { useListProductsQuery } from '@/store/api/productApi';
+import { useListTagsQuery } from '@/store/api/tagApi';
 
 import { DisplaySection } from './DisplaySection';
 
 function BusinessSection() {
   const { t } = useTranslation();
   const { data: products } = useListProductsQuery();
+  const { data: tags } = useListTagsQuery();
+  const { data: customItems } = useListCustomItemsQuery();
   return (
     <Section title={t('other.sections.business')}>
       <ListCard>
@@ -29,11 +35,13 @@ function BusinessSection() {
         <ListRow
           leading={<IconTile icon="tag-outline" tone="info" />}
           title={t('other.tags')}
+          value={tags && String(tags.length)}
           onPress={() => router.push(routes.tags)}
         />
         <ListRow
           leading={<IconTile icon="format-list-bulleted-type" tone="success" />}
           title={t('other.customItems')}
+          value={customItems && String(customItems.filter(({ active }) => active).length)}
           onPress={() => router.push(routes.customItems)}
         />
         <ListRow
@@ -51,6 +59,7 @@ function DataSection() {
   return (
     <Section title={t('other.sections.data')}>
       <ListCard>
+        <PasscodeRow />
         <ListRow
           leading={<IconTile icon="swap-vertical" tone="success" />}
           title={t('other.dataTransfer')}
@@ -92,6 +101,7 @@ export function OtherScreen() {
     <Screen>
       <TabHeader title={<TabTitle title={t('common.tabs.other')} />} />
       <ScreenScrollView>
+        <PlusBanner />
         <BusinessSection />
         <DataSection />
         <DisplaySection />
