@@ -13,7 +13,7 @@ const payloadSchema = z
   .unknown()
   .meta({ description: 'Any JSON value. The server stores its text and never interprets it.' });
 
-export const snapshotParamsSchema = z.object({ id: z.uuid() });
+export const snapshotParamsSchema = z.object({ id: z.uuid().toLowerCase() });
 
 export const snapshotRequestSchema = z
   .object({
