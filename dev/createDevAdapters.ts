@@ -7,8 +7,11 @@ import { deviceKeyValueStorage } from '@/adapters/keyValueStorage';
 import { createBrowserAdapters } from './createBrowserAdapters';
 import { FakeBilling } from './fakes/FakeBilling';
 
-/** On a phone `localhost` is the phone itself; the server runs on the host that serves the bundle. */
 function getApiUrl(): string {
+  // Each browser test starts its own server and stores the address before the page loads.
+  const storedUrl = Platform.OS === 'web' && localStorage.getItem('dev.apiUrl');
+  if (storedUrl) return storedUrl;
+  // On a phone `localhost` is the phone itself; the server runs on the host that serves the bundle.
   const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
   return `http://${host}:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}`;
 }
