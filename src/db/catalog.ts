@@ -13,6 +13,7 @@ const CATALOG_MIGRATIONS = [
     name TEXT PRIMARY KEY NOT NULL,
     role TEXT NOT NULL CHECK (role IN ('live', 'retained', 'temporary')),
     replaced_at_ms INTEGER,
+    customer_count INTEGER,
     preferences TEXT
   );
   CREATE UNIQUE INDEX databases_live_unique ON databases (role) WHERE role = 'live';
@@ -23,6 +24,7 @@ const databases = sqliteTable('databases', {
   name: text().primaryKey(),
   role: text({ enum: ['live', 'retained', 'temporary'] }).notNull(),
   replacedAtMs: integer(),
+  customerCount: integer(),
   /** A retained database's preferences, or the live one's until key-value storage has them. */
   preferences: text({ mode: 'json' }),
 });
@@ -55,9 +57,10 @@ export async function listRetainedEntries(catalog: Queryable): Promise<RetainedD
     .from(databases)
     .where(eq(databases.role, 'retained'))
     .orderBy(desc(databases.replacedAtMs));
-  return entries.map(({ name, replacedAtMs, preferences }) => ({
+  return entries.map(({ name, replacedAtMs, customerCount, preferences }) => ({
     name,
     replacedAtMs: Number(replacedAtMs),
+    customerCount: Number(customerCount),
     preferences: preferencesSchema.parse(preferences),
   }));
 }
@@ -83,18 +86,18 @@ export async function deleteEntry(catalog: Queryable, name: string): Promise<voi
   await catalog.delete(databases).where(eq(databases.name, name));
 }
 
-/** Makes the database `name` live, and retains the live one with `replacedPreferences`. */
+/** Makes the database `name` live, and retains the live one with the details in `replaced`. */
 export async function promoteEntry(
   transaction: Transaction,
   { name, preferences }: { name: string; preferences: Preferences },
-  replacedPreferences: Preferences,
+  replaced: Pick<RetainedDatabase, 'customerCount' | 'preferences'>,
 ): Promise<void> {
   await transaction
     .update(databases)
-    .set({ role: 'retained', replacedAtMs: Date.now(), preferences: replacedPreferences })
+    .set({ role: 'retained', replacedAtMs: Date.now(), ...replaced })
     .where(eq(databases.role, 'live'));
   await transaction
     .update(databases)
-    .set({ role: 'live', replacedAtMs: null, preferences })
+    .set({ role: 'live', replacedAtMs: null, customerCount: null, preferences })
     .where(eq(databases.name, name));
 }

@@ -8,6 +8,7 @@ export const RETENTION_DAY_COUNT = 7;
 export interface RetainedDatabase {
   name: string;
   replacedAtMs: number;
+  customerCount: number;
   preferences: Preferences;
 }
 

@@ -1,4 +1,3 @@
-// Callers of the functions that take an AppContext run inside its `runFileOperation`.
 import {
   clearPendingPreferences,
   deleteEntry,
@@ -7,6 +6,7 @@ import {
   promoteEntry,
   saveTemporaryEntry,
 } from '@/db/catalog';
+import { countCustomers } from '@/db/customerSearchRepository';
 import { openMigratedConnection } from '@/db/openDatabase';
 import type { Preferences } from '@/domain/preferences';
 
@@ -32,6 +32,7 @@ export async function storePendingPreferences({
   await clearPendingPreferences(catalog);
 }
 
+/** Call inside `runFileOperation`. */
 export async function deleteTemporaryDatabases({ adapters, catalog }: AppContext): Promise<void> {
   for (const name of await listTemporaryNames(catalog)) {
     await adapters.sqlDriver.delete(name);
@@ -40,26 +41,29 @@ export async function deleteTemporaryDatabases({ adapters, catalog }: AppContext
 }
 
 /**
- * Gives `task` the name of a new database. Afterwards the database is deleted, unless `task` made
- * it live, and the photos that `task` pinned are released.
+ * Runs `task` as a file operation, with the name of a new database.
+ * Afterwards the photos that `task` pinned are released, and the database is deleted unless it is live.
  */
-export async function runWithTemporaryDatabase<Result>(
+export function runWithTemporaryDatabase<Result>(
   context: AppContext,
   task: (name: string) => Promise<Result>,
 ): Promise<Result> {
-  const name = `${context.adapters.cryptography.createUuid()}.db`;
-  await saveTemporaryEntry(context.catalog, name);
-  try {
-    return await task(name);
-  } finally {
-    context.pinnedPhotoHashes.clear();
-    await runRecoverableStep(() => deleteTemporaryDatabases(context));
-  }
+  return context.runFileOperation(async () => {
+    const name = `${context.adapters.cryptography.createUuid()}.db`;
+    await saveTemporaryEntry(context.catalog, name);
+    try {
+      return await task(name);
+    } finally {
+      context.pinnedPhotoHashes.clear();
+      await runRecoverableStep(() => deleteTemporaryDatabases(context));
+    }
+  });
 }
 
 /**
  * Makes the closed database `name` live with its `preferences`, and retains the present one.
  * One catalog commit decides the outcome: a rejection means that nothing has changed.
+ * Call inside `runFileOperation`.
  */
 export async function activateDatabase(
   context: AppContext,
@@ -67,14 +71,15 @@ export async function activateDatabase(
 ): Promise<void> {
   const { adapters, database, catalog, migrations } = context;
   await storePendingPreferences(context);
-  const replacedPreferences = await storedPreferences.read(adapters.keyValueStorage);
+  const replaced = {
+    customerCount: await countCustomers(database, []),
+    preferences: await storedPreferences.read(adapters.keyValueStorage),
+  };
   const connection = await openMigratedConnection(adapters.sqlDriver, replacement.name, migrations);
 
   const replacedConnection = await database
     .replaceConnection(connection, () =>
-      catalog.transaction((transaction) =>
-        promoteEntry(transaction, replacement, replacedPreferences),
-      ),
+      catalog.transaction((transaction) => promoteEntry(transaction, replacement, replaced)),
     )
     .catch(async (error: unknown) => {
       await connection.close();
