@@ -1,9 +1,14 @@
-import type { Biometrics } from '@/adapters/biometrics';
+import type { Biometrics, BiometricsKind } from '@/adapters/biometrics';
 
 export class FakeBiometrics implements Biometrics {
-  isEnrolled = false;
+  kind: BiometricsKind | null = 'faceId';
+  isRecognized = true;
 
-  async isAvailable() {
-    return this.isEnrolled;
+  async getKind() {
+    return this.kind;
+  }
+
+  async authenticate() {
+    return this.kind !== null && this.isRecognized;
   }
 }

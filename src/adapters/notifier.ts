@@ -28,16 +28,21 @@ async function registerChannel(name: string): Promise<void> {
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name, importance });
 }
 
+/** Android can report `granted: true` while the app's notifications are switched off. */
+function isGranted({ status }: Notifications.NotificationPermissionsStatus): boolean {
+  return status === Notifications.PermissionStatus.GRANTED;
+}
+
 async function getPermission(): Promise<NotificationPermission> {
-  // Android 13 reports the status `denied` before the first prompt, so `status` is not usable.
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (granted) return 'granted';
-  return canAskAgain ? 'requestable' : 'denied';
+  const response = await Notifications.getPermissionsAsync();
+  if (isGranted(response)) return 'granted';
+  // Android 13 reports the status `denied`, not `undetermined`, before the first prompt.
+  return response.canAskAgain && !response.granted ? 'requestable' : 'denied';
 }
 
 async function requestPermission(): Promise<boolean> {
   const ios = { allowAlert: true, allowSound: true };
-  return (await Notifications.requestPermissionsAsync({ ios })).granted;
+  return isGranted(await Notifications.requestPermissionsAsync({ ios }));
 }
 
 async function listScheduledIds(): Promise<string[]> {

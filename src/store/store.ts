@@ -3,6 +3,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import type { AppContext } from '@/services/appContext';
 
 import { baseApi } from './api/baseApi';
+import { backupSlice } from './backupSlice';
 import { calendarSlice } from './calendarSlice';
 import { lockSlice } from './lockSlice';
 import { preferencesSlice } from './preferencesSlice';
@@ -10,6 +11,7 @@ import { subscriptionSlice } from './subscriptionSlice';
 
 const rootReducer = combineSlices(
   baseApi,
+  backupSlice,
   calendarSlice,
   lockSlice,
   preferencesSlice,

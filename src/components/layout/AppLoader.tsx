@@ -32,17 +32,21 @@ type StartupResult =
   { status: 'ready'; store: AppStore } | { status: 'failed'; preferences: Preferences };
 
 async function startApp(adapters: Adapters): Promise<StartupResult> {
-  let preferences = DEFAULT_PREFERENCES;
+  const readPreferences = () => storedPreferences.read(adapters.keyValueStorage);
   try {
-    preferences = await storedPreferences.read(adapters.keyValueStorage);
     await initializeInstallation(adapters);
     const lock = createLockState(await readPasscodeSettings(adapters));
     const subscription = await readCachedStatus(adapters);
     const context = await openAppContext(adapters, MIGRATIONS);
+    // Opening the context completes an interrupted restore, which rewrites the preferences.
+    const preferences = await readPreferences();
     return { status: 'ready', store: createStore(context, { preferences, lock, subscription }) };
   } catch (error) {
     console.error('Startup failed', error);
-    return { status: 'failed', preferences };
+    return {
+      status: 'failed',
+      preferences: await readPreferences().catch(() => DEFAULT_PREFERENCES),
+    };
   }
 }
 

@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider as StoreProvider } from 'react-redux';
 
 import type { Adapters } from '@/adapters/adapters';
+import { AppLock } from '@/components/passcode/AppLock';
 import { AdaptersContext } from '@/hooks/useAdapters';
 import { usePreferences } from '@/hooks/usePreferences';
 import { LanguageProvider } from '@/i18n/LanguageProvider';
@@ -50,7 +51,9 @@ export function AppProviders({ adapters, store, children }: AppProvidersProps) {
         <GestureHandlerRootView>
           <KeyboardProvider>
             <AppearanceProviders>
-              <OverlayProviders>{children}</OverlayProviders>
+              <AppLock>
+                <OverlayProviders>{children}</OverlayProviders>
+              </AppLock>
             </AppearanceProviders>
           </KeyboardProvider>
         </GestureHandlerRootView>

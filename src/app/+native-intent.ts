@@ -1,0 +1,1 @@
+export { deferSystemPath as redirectSystemPath } from '@/navigation/linkGate';

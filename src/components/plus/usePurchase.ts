@@ -1,0 +1,33 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useState } from 'react';
+
+import { getErrorCode } from '@/domain/errors';
+import { useAction } from '@/hooks/useAction';
+import type { StoreRequest } from '@/services/subscription';
+import { useAppDispatch } from '@/store/hooks';
+import { requestSubscription } from '@/store/subscriptionSlice';
+
+export type PurchaseProblem = 'cancelled' | 'nothingToRestore' | 'offline' | 'failed';
+
+/** Success has no state of its own: it changes the subscription status. */
+export function usePurchase() {
+  const dispatch = useAppDispatch();
+  const [pendingRequest, setPendingRequest] = useState<StoreRequest>();
+  const [problem, setProblem] = useState<PurchaseProblem>();
+
+  const { run: sendRequest } = useAction(async (request: StoreRequest) => {
+    setProblem(undefined);
+    setPendingRequest(request);
+    try {
+      const { isSubscriber } = await dispatch(requestSubscription(request)).unwrap();
+      if (isSubscriber) void notificationAsync(NotificationFeedbackType.Success);
+      else setProblem(request === 'purchase' ? 'cancelled' : 'nothingToRestore');
+    } catch (error) {
+      setProblem(getErrorCode(error) === 'offline' ? 'offline' : 'failed');
+    } finally {
+      setPendingRequest(undefined);
+    }
+  });
+
+  return { sendRequest, pendingRequest, problem };
+}
