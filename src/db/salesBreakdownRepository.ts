@@ -1,7 +1,7 @@
 import { and, desc, eq, isNotNull, isNull, max, sql } from 'drizzle-orm';
 
 import type { DateRange } from '@/domain/date';
-import type { SalesBreakdown, SalesTotal } from '@/domain/salesReport';
+import type { CustomerBreakdown, ItemBreakdown, PayMethodBreakdown } from '@/domain/salesReport';
 
 import type { Queryable } from './database';
 import { isSaleInSpan, salesTotalColumns, sumSales } from './salesSummaryRepository';
@@ -15,21 +15,25 @@ function sumBy<Row>(rows: Row[], getValue: (row: Row) => number): number {
   return rows.reduce((sum, row) => sum + getValue(row), 0);
 }
 
-function listPayMethodTotals(database: Queryable, range: DateRange) {
-  return database
+export async function getPayMethodBreakdown(
+  database: Queryable,
+  range: DateRange,
+): Promise<PayMethodBreakdown> {
+  const payMethods = await database
     .select({ payMethod: sales.payMethod, ...salesTotalColumns })
     .from(sales)
     .where(isSaleInSpan(range))
     .groupBy(sales.payMethod)
     .orderBy(desc(salesTotalColumns.total));
+  return { total: sumBy(payMethods, (row) => row.total), payMethods };
 }
 
 /** Groups lines by product, and free-text lines by name. */
-async function getItemBreakdown(
+export async function getItemBreakdown(
   database: Queryable,
   range: DateRange,
-  periodTotal: number,
-): Promise<SalesBreakdown['items']> {
+): Promise<ItemBreakdown> {
+  const period = await sumSales(database, isSaleInSpan(range));
   const key = sql<string>`coalesce(${saleLines.productId}, ${saleLines.nameSnapshot})`;
   const total = sql<number>`sum(${saleLines.unitPrice} * ${saleLines.qty})`;
   const rows = await database
@@ -51,17 +55,18 @@ async function getItemBreakdown(
 
   const subtotal = rows[0]?.allItemsTotal ?? 0;
   return {
+    total: period.total,
     top: rows.map(({ lastDate, allItemsTotal, ...item }) => item),
     otherTotal: subtotal - sumBy(rows, (row) => row.total),
-    discountTotal: periodTotal - subtotal,
+    discountTotal: period.total - subtotal,
   };
 }
 
-async function getCustomerBreakdown(
+export async function getCustomerBreakdown(
   database: Queryable,
   range: DateRange,
-  period: SalesTotal,
-): Promise<SalesBreakdown['customers']> {
+): Promise<CustomerBreakdown> {
+  const period = await sumSales(database, isSaleInSpan(range));
   const totals = database
     .select({
       customerId: sales.customerId,
@@ -92,18 +97,5 @@ async function getCustomerBreakdown(
     total: period.total - sumBy(listed, (row) => row.total),
     saleCount: period.saleCount - sumBy(listed, (row) => row.saleCount),
   };
-  return { top, other, walkIns };
-}
-
-export async function getSalesBreakdown(
-  database: Queryable,
-  range: DateRange,
-): Promise<SalesBreakdown> {
-  const period = await sumSales(database, isSaleInSpan(range));
-  return {
-    total: period.total,
-    payMethods: await listPayMethodTotals(database, range),
-    items: await getItemBreakdown(database, range, period.total),
-    customers: await getCustomerBreakdown(database, range, period),
-  };
+  return { total: period.total, top, other, walkIns };
 }

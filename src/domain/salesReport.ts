@@ -29,21 +29,26 @@ export interface SaleListItem extends Sale {
 export type SaleListCursor = Pick<Sale, 'date' | 'time' | 'id'>;
 export type SaleListPage = Page<SaleListItem, SaleListCursor>;
 
-/** In each of the three groups, the totals add up to `total`. */
-export interface SalesBreakdown {
+// The parts of each breakdown add up to its `total`, which is the period's.
+
+export interface PayMethodBreakdown {
   total: number;
   payMethods: (SalesTotal & { payMethod: PayMethod })[];
-  items: {
-    top: { key: string; name: string; quantity: number; total: number }[];
-    otherTotal: number;
-    /** Zero or negative. A discount counts only up to its sale's subtotal. */
-    discountTotal: number;
-  };
-  customers: {
-    top: (SalesTotal & { customerId: string; name: string })[];
-    other: SalesTotal;
-    walkIns: SalesTotal;
-  };
+}
+
+export interface ItemBreakdown {
+  total: number;
+  top: { key: string; name: string; quantity: number; total: number }[];
+  otherTotal: number;
+  /** Zero or negative. A discount counts only up to its sale's subtotal. */
+  discountTotal: number;
+}
+
+export interface CustomerBreakdown {
+  total: number;
+  top: (SalesTotal & { customerId: string; name: string })[];
+  other: SalesTotal;
+  walkIns: SalesTotal;
 }
 
 /** Returns `part` as a whole percentage of `whole`, or null when `whole` is 0. */

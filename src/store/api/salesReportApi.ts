@@ -1,12 +1,18 @@
 import { listSales } from '@/db/saleListRepository';
-import { getSalesBreakdown } from '@/db/salesBreakdownRepository';
+import {
+  getCustomerBreakdown,
+  getItemBreakdown,
+  getPayMethodBreakdown,
+} from '@/db/salesBreakdownRepository';
 import { findFirstSaleDate, getSalesSummary } from '@/db/salesSummaryRepository';
 import type { DateRange, LocalDate } from '@/domain/date';
 import type { ComparedSpans, SalesPeriod } from '@/domain/salesPeriod';
 import type {
+  CustomerBreakdown,
+  ItemBreakdown,
+  PayMethodBreakdown,
   SaleListCursor,
   SaleListPage,
-  SalesBreakdown,
   SalesSummary,
 } from '@/domain/salesReport';
 
@@ -37,8 +43,16 @@ const salesReportApi = baseApi.injectEndpoints({
       ),
       providesTags: ['Sale', 'Customer'],
     }),
-    getSalesBreakdown: build.query<SalesBreakdown, DateRange>({
-      queryFn: createQueryFn(({ database }, range) => getSalesBreakdown(database, range)),
+    getPayMethodBreakdown: build.query<PayMethodBreakdown, DateRange>({
+      queryFn: createQueryFn(({ database }, range) => getPayMethodBreakdown(database, range)),
+      providesTags: ['Sale'],
+    }),
+    getItemBreakdown: build.query<ItemBreakdown, DateRange>({
+      queryFn: createQueryFn(({ database }, range) => getItemBreakdown(database, range)),
+      providesTags: ['Sale'],
+    }),
+    getCustomerBreakdown: build.query<CustomerBreakdown, DateRange>({
+      queryFn: createQueryFn(({ database }, range) => getCustomerBreakdown(database, range)),
       providesTags: ['Sale', 'Customer'],
     }),
   }),
@@ -48,5 +62,7 @@ export const {
   useGetSalesSummaryQuery,
   useGetFirstSaleDateQuery,
   useListSalesInfiniteQuery,
-  useGetSalesBreakdownQuery,
+  useGetPayMethodBreakdownQuery,
+  useGetItemBreakdownQuery,
+  useGetCustomerBreakdownQuery,
 } = salesReportApi;

@@ -81,10 +81,11 @@ export const sale = {
   breakdown: {
     title: 'Breakdown',
     titleWithPeriod: 'Breakdown · {{period}}',
-    empty: 'Once there are sales, this shows them by payment method, item and customer.',
-    byPayMethod: 'By payment method',
-    byItem: 'By product or service',
-    byCustomer: 'Top customers',
+    empty: {
+      title: 'Nothing to break down',
+      message: 'Once this period has sales, they appear here by payment method, item and customer.',
+    },
+    groupings: { payMethod: 'Payment', item: 'Items', customer: 'Top customers' },
     otherItems: 'Other items',
     otherCustomers: 'Other customers',
     discounts: 'Discounts',

@@ -82,10 +82,11 @@ export const sale: Translation<typeof english> = {
   breakdown: {
     title: '内訳',
     titleWithPeriod: '{{period}}の内訳',
-    empty: '売上を記録すると、支払い方法・メニュー・顧客ごとの金額がわかります。',
-    byPayMethod: '支払い方法別',
-    byItem: 'メニュー・商品別',
-    byCustomer: '売上の多い顧客',
+    empty: {
+      title: 'この期間の内訳はありません',
+      message: '売上を記録すると、支払い方法・メニュー・顧客ごとの金額がわかります。',
+    },
+    groupings: { payMethod: '支払い方法', item: 'メニュー・商品', customer: '顧客' },
     otherItems: 'その他の明細',
     otherCustomers: 'その他の顧客',
     discounts: '値引き',

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { EmptyState } from '@/components/common/EmptyState';
 import { Text } from '@/components/common/Text';
 import { formatYen } from '@/domain/money';
 
@@ -38,22 +39,23 @@ function RowContent({ row, maxTotal }: { row: BreakdownRow; maxTotal: number }) 
   );
 }
 
-const ROW_CLASS_NAME = 'min-h-11 justify-center gap-1 py-1.5';
+const ROW_CLASS_NAME = 'min-h-11 justify-center gap-1.5 py-2.5';
 
-interface BreakdownGroupProps {
-  title: string;
-  rows: BreakdownRow[];
-  total: number;
-}
-
-export function BreakdownGroup({ title, rows, total }: BreakdownGroupProps) {
+export function BreakdownTable({ rows, total }: { rows: BreakdownRow[]; total: number }) {
   const { t } = useTranslation();
   const maxTotal = Math.max(1, ...rows.map((row) => (row.isRemainder ? 0 : row.total)));
+
+  if (rows.length === 0) {
+    return (
+      <EmptyState
+        icon="chart-donut"
+        title={t('sale.breakdown.empty.title')}
+        message={t('sale.breakdown.empty.message')}
+      />
+    );
+  }
   return (
-    <View role="group" aria-label={title} className="rounded-card border border-border px-4 pt-3">
-      <Text role="heading" variant="secondary" isBold color="muted">
-        {title}
-      </Text>
+    <View className="px-1">
       {rows.map((row) =>
         row.onPress ? (
           <Pressable
@@ -71,8 +73,8 @@ export function BreakdownGroup({ title, rows, total }: BreakdownGroupProps) {
         ),
       )}
       <View accessible className="mt-2 flex-row justify-between border-t border-border py-3">
-        <Text isBold>{t('sale.total')}</Text>
-        <Text isBold>{formatYen(total)}</Text>
+        <Text variant="heading">{t('sale.total')}</Text>
+        <Text variant="heading">{formatYen(total)}</Text>
       </View>
     </View>
   );

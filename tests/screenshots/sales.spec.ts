@@ -1,0 +1,48 @@
+import { defineScene } from './defineScene';
+
+const LONG_ITEM_NAME = 'Premium bridal package with full rehears';
+
+defineScene('sales', { url: '/sales', shop: 'sample' }, async ({ page, t, tap, capture }) => {
+  await page.getByRole('checkbox').first().waitFor();
+  await capture('sales-day');
+  await tap(t('sale.period.units.month'), 'radio');
+  await capture('sales-month');
+  await page.getByRole('checkbox').nth(3).click();
+  await capture('sales-month-selected-bar');
+  await tap(t('sale.breakdown.title'));
+  for (const grouping of ['payMethod', 'item', 'customer']) {
+    await tap(t(`sale.breakdown.groupings.${grouping}`), 'radio');
+    await capture(`sales-breakdown-${grouping}`);
+  }
+  await tap(t('common.close'));
+  await tap(t('sale.period.units.year'), 'radio');
+  await tap(t('sale.period.previous.year'));
+  await capture('sales-year');
+});
+
+defineScene('saved sale', { url: '/sales', shop: 'sample' }, async ({ t, tap, capture }) => {
+  await tap(/¥/);
+  await capture('sale-edit');
+  await tap(t('receipt.title'));
+  await capture('sale-receipt-sheet');
+  await tap(t('receipt.shop.title'));
+  await capture('shop-details');
+});
+
+defineScene('first sale', { url: '/sales' }, async ({ page, t, tap, capture }) => {
+  await capture('sales-empty');
+  await tap(t('sale.add'));
+  await tap(t('sale.form.save', { total: '¥0' }));
+  await capture('sale-new-invalid');
+  await tap(t('sale.lines.add'));
+  await tap(t('sale.lines.freeText'));
+  await page.getByLabel(t('sale.lines.name'), { exact: true }).fill(LONG_ITEM_NAME);
+  await page.getByLabel(t('sale.lines.unitPrice')).fill('9999999');
+  await page.getByLabel(t('sale.lines.quantity')).fill('11');
+  await capture('sale-line-sheet');
+  await page.getByRole('button', { name: t('common.add'), exact: true }).click();
+  await page.getByLabel(t('sale.discount'), { exact: true }).fill('9999990');
+  await capture('sale-new-large');
+  await tap(t('sale.form.save', { total: '¥99,999,999' }));
+  await capture('sales-day-large');
+});
