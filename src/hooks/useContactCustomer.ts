@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import { buildContactUrl, type ContactMethod } from '@/domain/contactUrl';
+import { buildContactUrl, getContactAddress, type ContactMethod } from '@/domain/contactUrl';
 import type { Customer } from '@/domain/customer';
 import { routes } from '@/navigation/routes';
 
@@ -15,13 +15,13 @@ export function useContactCustomer() {
 
   return function contactCustomer(
     method: ContactMethod,
-    { id, phone, email }: Pick<Customer, 'id' | 'phone' | 'email'>,
+    customer: Pick<Customer, 'id' | 'phone' | 'email'>,
   ): void {
-    const address = method === 'email' ? email : phone;
+    const address = getContactAddress(method, customer);
     if (address === null) {
       showWarning(t(method === 'email' ? 'customer.contact.noEmail' : 'customer.contact.noPhone'), {
         label: t('common.add'),
-        onPress: () => router.push(routes.editCustomer({ id })),
+        onPress: () => router.push(routes.editCustomer({ id: customer.id })),
       });
       return;
     }

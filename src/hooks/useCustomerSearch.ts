@@ -1,8 +1,10 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 
 import type { CustomerSort } from '@/domain/customerSearch';
 import { parseSearchTerms } from '@/domain/search';
 import { useSearchCustomersInfiniteQuery } from '@/store/api/customerApi';
+
+import { usePagedItems } from './usePagedItems';
 
 interface CustomerSearchOptions {
   text: string;
@@ -16,27 +18,18 @@ interface CustomerSearchOptions {
  */
 export function useCustomerSearch({ text, tagIds = [], sort = 'reading' }: CustomerSearchOptions) {
   const query = useSearchCustomersInfiniteQuery({ terms: parseSearchTerms(text), tagIds, sort });
-  const { error, isFetching, hasNextPage, fetchNextPage, refetch } = query;
+  const { isFetching, error, fetchNextPage } = query;
   const pages = query.data?.pages;
-  const data = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
-
   const nextCursor = pages?.at(-1)?.nextCursor;
   const isSearchingCharts = nextCursor?.source === 'charts' && nextCursor.offset === 0;
-  const canFetchNextPage = hasNextPage && !isFetching && !error;
 
   useEffect(() => {
-    if (isSearchingCharts && canFetchNextPage) void fetchNextPage();
-  }, [isSearchingCharts, canFetchNextPage, fetchNextPage, pages]);
+    if (isSearchingCharts && !isFetching && !error) void fetchNextPage();
+  }, [isSearchingCharts, isFetching, error, fetchNextPage, pages]);
 
   return {
-    data,
-    error,
-    refetch,
+    ...usePagedItems(query),
     /** While true, an empty `data` does not yet mean that nobody matches. */
     isSearchingCharts,
-    hasNextPage: Boolean(nextCursor),
-    fetchNextPage: () => {
-      if (canFetchNextPage) void fetchNextPage();
-    },
   };
 }

@@ -1,9 +1,6 @@
+import { listChartMatchIds, listNewestMatchingCharts } from '@/db/chartSearchRepository';
 import { listCustomersInOrder } from '@/db/customerRepository';
-import {
-  listChartMatchIds,
-  listNewestMatchingCharts,
-  listProfileMatchIds,
-} from '@/db/customerSearchRepository';
+import { listProfileMatchIds } from '@/db/customerSearchRepository';
 import type { Queryable } from '@/db/database';
 import {
   findProfileMatch,

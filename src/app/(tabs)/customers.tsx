@@ -1,13 +1,1 @@
-import { useTranslation } from 'react-i18next';
-
-import { TabHeader, TabTitle } from '@/components/layout/Header';
-import { Screen } from '@/components/layout/Screen';
-
-export default function CustomersRoute() {
-  const { t } = useTranslation();
-  return (
-    <Screen>
-      <TabHeader title={<TabTitle title={t('common.tabs.customers')} />} />
-    </Screen>
-  );
-}
+export { CustomerListScreen as default } from '@/components/customer/CustomerListScreen';

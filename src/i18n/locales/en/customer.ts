@@ -17,8 +17,6 @@ export const customer = {
   },
   genders: { female: 'Female', male: 'Male', other: 'Other', unset: 'Not set' },
   list: {
-    count_one: '{{count}} customer',
-    count_other: '{{count}} customers',
     allTags: 'All',
     noVisits: 'No visits yet',
     sortTitle: 'Sort by',
@@ -42,7 +40,13 @@ export const customer = {
     add: 'Add as a new customer',
     clearTags: 'Clear the tag filter',
   },
-  actions: { book: 'Book', call: 'Call', message: 'Message', email: 'Email' },
+  actions: {
+    book: 'Book',
+    call: 'Call',
+    message: 'Message',
+    email: 'Email',
+    label: '{{action}}: {{name}}',
+  },
   contact: {
     noPhone: 'No phone number is saved for this customer.',
     noEmail: 'No email address is saved for this customer.',
@@ -67,7 +71,7 @@ export const customer = {
   detail: {
     tabsLabel: 'Customer records',
     tabs: { charts: 'Charts', history: 'History', profile: 'Profile' },
-    nextReservation: 'Next: {{date}} {{time}}',
+    nextReservation: 'Next visit',
     newChart: 'New chart',
     noCharts: {
       title: 'No charts yet',
@@ -77,18 +81,19 @@ export const customer = {
       title: 'No reservations or sales yet',
       message: 'Book a visit, and it appears here.',
     },
-    walkInSale: 'Sale',
+    viewPhoto: 'View photo',
+    sale: 'Sale',
     lastVisit: 'Last visit',
     registered: 'Registered',
-    completeProfile: 'Add details',
+    editProfile: 'Edit profile',
     merge: 'Merge with another customer',
   },
   birthday: {
+    age: 'Age {{age}}',
     year: 'Year',
     month: 'Month',
     day: 'Day',
     optional: 'Optional',
-    age: 'Age {{count}}',
     withAge: '{{date}} (age {{age}})',
     eraYear: '{{era}} {{eraYear}} ({{year}})',
     eras: { showa: 'Showa', heisei: 'Heisei', reiwa: 'Reiwa' },
@@ -97,7 +102,6 @@ export const customer = {
     futureDate: 'A birthday cannot be in the future',
   },
   form: {
-    contact: 'Contact',
     personal: 'About',
     notes: 'Notes',
     customItems: 'Custom items',
@@ -106,7 +110,7 @@ export const customer = {
   deleteDialog: {
     title: 'Delete “{{name}}”?',
     message:
-      'This permanently erases their profile and the records below. Past reservations and sales remain as “Deleted customer”.',
+      'This permanently erases their profile, {{records}}. Past reservations and sales remain as “Deleted customer”.',
     profileOnlyMessage:
       'This permanently erases their profile. Past reservations and sales remain as “Deleted customer”.',
     charts_one: '{{count}} chart',

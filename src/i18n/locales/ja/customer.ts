@@ -20,7 +20,6 @@ export const customer: Translation<typeof english> = {
   },
   genders: { female: '女性', male: '男性', other: 'その他', unset: '未設定' },
   list: {
-    count_other: '{{count}}人',
     allTags: 'すべて',
     noVisits: '来店なし',
     sortTitle: '並べ替え',
@@ -44,7 +43,13 @@ export const customer: Translation<typeof english> = {
     add: '新しい顧客として登録',
     clearTags: 'タグの絞り込みを解除',
   },
-  actions: { book: '予約', call: '電話', message: 'SMS', email: 'メール' },
+  actions: {
+    book: '予約',
+    call: '電話',
+    message: 'SMS',
+    email: 'メール',
+    label: '{{name}}：{{action}}',
+  },
   contact: {
     noPhone: '電話番号が登録されていません。',
     noEmail: 'メールアドレスが登録されていません。',
@@ -65,7 +70,7 @@ export const customer: Translation<typeof english> = {
   detail: {
     tabsLabel: '顧客の記録',
     tabs: { charts: 'カルテ', history: '履歴', profile: 'プロフィール' },
-    nextReservation: '次回 {{date}} {{time}}',
+    nextReservation: '次回の予約',
     newChart: 'カルテを書く',
     noCharts: {
       title: 'まだカルテがありません',
@@ -75,18 +80,19 @@ export const customer: Translation<typeof english> = {
       title: 'まだ予約や売上がありません',
       message: '予約を入れると、ここに表示されます。',
     },
-    walkInSale: '会計',
+    viewPhoto: '写真を見る',
+    sale: '会計',
     lastVisit: '最終来店',
     registered: '登録日',
-    completeProfile: '情報を追加',
+    editProfile: 'プロフィールを編集',
     merge: 'ほかの顧客と統合',
   },
   birthday: {
+    age: '{{age}}歳',
     year: '年',
     month: '月',
     day: '日',
     optional: '省略可',
-    age: '{{count}}歳',
     withAge: '{{date}}（{{age}}歳）',
     eraYear: '{{era}}{{eraYear}}年（{{year}}）',
     eras: { showa: '昭和', heisei: '平成', reiwa: '令和' },
@@ -95,7 +101,6 @@ export const customer: Translation<typeof english> = {
     futureDate: '未来の日付は入力できません',
   },
   form: {
-    contact: '連絡先',
     personal: '基本情報',
     notes: 'メモ・注意事項',
     customItems: 'カスタム項目',
@@ -104,11 +109,11 @@ export const customer: Translation<typeof english> = {
   deleteDialog: {
     title: '「{{name}}」を削除しますか？',
     message:
-      'プロフィールと次の記録が消去され、元に戻せません。過去の予約と売上は「削除済みの顧客」として残ります。',
+      'プロフィールと、{{records}}が消去され、元に戻せません。過去の予約と売上は「削除済みの顧客」として残ります。',
     profileOnlyMessage:
       'プロフィールが消去され、元に戻せません。過去の予約と売上は「削除済みの顧客」として残ります。',
-    charts_other: 'カルテ {{count}}件',
-    photos_other: '写真 {{count}}枚',
-    reservations_other: '今後の予約 {{count}}件',
+    charts_other: 'カルテ{{count}}件',
+    photos_other: '写真{{count}}枚',
+    reservations_other: '今後の予約{{count}}件',
   },
 };

@@ -1,0 +1,79 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ChartCard } from '@/components/chart/ChartCard';
+import { Card, ListCardSegment } from '@/components/common/Card';
+import { EmptyState } from '@/components/common/EmptyState';
+import type { Chart } from '@/domain/chart';
+import type { Customer } from '@/domain/customer';
+import type { HistoryEntry } from '@/domain/customerHistory';
+import { usePagedItems } from '@/hooks/usePagedItems';
+import { useListChartsInfiniteQuery } from '@/store/api/chartApi';
+import { useListCustomerHistoryInfiniteQuery } from '@/store/api/customerApi';
+
+import { CustomerDetailHeader, type CustomerTab } from './CustomerDetailHeader';
+import { CustomerProfile } from './CustomerProfile';
+import { HistoryRow } from './HistoryRow';
+import { PagedList } from './PagedList';
+
+type CustomerRecord = Chart | HistoryEntry;
+
+function useChartItems(customerId: string) {
+  const query = useListChartsInfiniteQuery({ customerId });
+  const pages = query.data?.pages;
+  const data = useMemo(() => pages?.flat(), [pages]);
+
+  function fetchNextPage() {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  return { data, error: query.error, refetch: query.refetch, fetchNextPage };
+}
+
+function NoRecordsCard({ tab }: { tab: 'charts' | 'history' }) {
+  const { t } = useTranslation();
+  const textKey = tab === 'charts' ? 'noCharts' : 'noHistory';
+  return (
+    <Card>
+      <EmptyState
+        isCompact
+        icon={tab === 'charts' ? 'file-document-outline' : 'calendar-blank'}
+        title={t(`customer.detail.${textKey}.title`)}
+        message={t(`customer.detail.${textKey}.message`)}
+      />
+    </Card>
+  );
+}
+
+/** One list serves every tab, so that the header and the scroll position survive a switch. */
+export function CustomerRecordList({ customer }: { customer: Customer }) {
+  const [tab, setTab] = useState<CustomerTab>('charts');
+  const charts = useChartItems(customer.id);
+  const history = usePagedItems(useListCustomerHistoryInfiniteQuery(customer.id));
+  const queries = { charts, history, profile: undefined };
+
+  function renderRecord({ item, index }: { item: CustomerRecord; index: number }) {
+    return 'kind' in item ? (
+      <ListCardSegment isFirst={index === 0} isLast={item === history.data?.at(-1)}>
+        <HistoryRow entry={item} />
+      </ListCardSegment>
+    ) : (
+      <View className="pb-3">
+        <ChartCard chart={item} />
+      </View>
+    );
+  }
+
+  return (
+    <PagedList<CustomerRecord>
+      query={queries[tab]}
+      header={<CustomerDetailHeader customer={customer} tab={tab} onChangeTab={setTab} />}
+      emptyState={
+        tab === 'profile' ? <CustomerProfile customer={customer} /> : <NoRecordsCard tab={tab} />
+      }
+      getItemType={(item) => ('kind' in item ? 'history' : 'chart')}
+      renderItem={renderRecord}
+    />
+  );
+}
