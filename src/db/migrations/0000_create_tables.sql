@@ -182,6 +182,7 @@ CREATE TABLE `sale_lines` (
 	CONSTRAINT "sale_lines_amount_check" CHECK("sale_lines"."unit_price" >= 0 and "sale_lines"."qty" >= 1)
 );
 --> statement-breakpoint
+CREATE INDEX `sale_lines_breakdown_index` ON `sale_lines` (`sale_id`,`product_id`,`name_snapshot`,`unit_price`,`qty`);--> statement-breakpoint
 CREATE TABLE `sales` (
 	`id` text PRIMARY KEY NOT NULL,
 	`date` text NOT NULL,

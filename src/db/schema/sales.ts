@@ -47,6 +47,14 @@ export const saleLines = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.saleId, table.position] }),
+    // Covers the breakdown by item.
+    index('sale_lines_breakdown_index').on(
+      table.saleId,
+      table.productId,
+      table.nameSnapshot,
+      table.unitPrice,
+      table.qty,
+    ),
     check('sale_lines_amount_check', sql`${table.unitPrice} >= 0 and ${table.qty} >= 1`),
   ],
 );
