@@ -2,6 +2,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
 import type { AppContext } from '@/services/appContext';
 
+import { backendApi } from './api/backendApi';
 import { baseApi } from './api/baseApi';
 import { backupSlice } from './backupSlice';
 import { calendarSlice } from './calendarSlice';
@@ -11,6 +12,7 @@ import { subscriptionSlice } from './subscriptionSlice';
 
 const rootReducer = combineSlices(
   baseApi,
+  backendApi,
   backupSlice,
   calendarSlice,
   lockSlice,
@@ -28,7 +30,7 @@ export function createStore(context: AppContext, preloadedState: Partial<RootSta
         // Both development checks traverse the whole query cache on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(baseApi.middleware),
+      }).concat(baseApi.middleware, backendApi.middleware),
   });
 }
 

@@ -11,6 +11,7 @@ import { MIGRATIONS } from '@/db/bundledMigrations';
 import { DEFAULT_PREFERENCES, type Preferences } from '@/domain/preferences';
 import { LanguageProvider } from '@/i18n/LanguageProvider';
 import { initializeInstallation } from '@/services/installation';
+import { runLaunchMaintenance } from '@/services/launchMaintenance';
 import { openAppContext } from '@/services/openAppContext';
 import { readPasscodeSettings } from '@/services/passcode';
 import { storedPreferences } from '@/services/storedPreferences';
@@ -40,6 +41,7 @@ async function startApp(adapters: Adapters): Promise<StartupResult> {
     const context = await openAppContext(adapters, MIGRATIONS);
     // Opening the context completes an interrupted restore, which rewrites the preferences.
     const preferences = await readPreferences();
+    void runLaunchMaintenance(context);
     return { status: 'ready', store: createStore(context, { preferences, lock, subscription }) };
   } catch (error) {
     console.error('Startup failed', error);
