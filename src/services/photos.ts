@@ -1,5 +1,5 @@
 import type { PhotoStorage } from '@/adapters/photoStorage';
-import { listReferencedPhotoHashes } from '@/db/photoRepository';
+import { filterUnreferencedHashes } from '@/db/photoRepository';
 
 import type { AppContext } from './appContext';
 import { listRetainedPhotoHashes } from './retainedDatabase';
@@ -27,13 +27,12 @@ export async function removePhotosIfUnreferenced(
   context: AppContext,
   hashes: string[],
 ): Promise<void> {
-  if (hashes.length === 0) return;
+  const unreferencedHashes = await filterUnreferencedHashes(context.database, hashes);
+  if (unreferencedHashes.length === 0) return;
   const { photoStorage } = context.adapters;
-  const liveHashes = await listReferencedPhotoHashes(context.database);
   const retainedHashes = await listRetainedPhotoHashes(context);
-  for (const hash of hashes) {
-    if (liveHashes.has(hash) || retainedHashes.has(hash) || isDraftPhoto(photoStorage, hash))
-      continue;
+  for (const hash of unreferencedHashes) {
+    if (retainedHashes.has(hash) || isDraftPhoto(photoStorage, hash)) continue;
     await photoStorage.delete(hash);
   }
 }
