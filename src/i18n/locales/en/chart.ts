@@ -5,7 +5,7 @@ export const chart = {
   template: 'Template',
   body: 'Notes',
   bodyPlaceholder: 'Anything worth remembering next time',
-  photos: 'Photos',
+  photos: 'Photos {{photoCount}} / {{maxCount}}',
   templates: { beauty: 'Beauty', chiro: 'Chiropractic', education: 'Education', free: 'Free' },
   fields: {
     menu: 'Menu',
@@ -40,15 +40,14 @@ export const chart = {
   },
   pain: {
     value: '{{level}} / {{maxLevel}}',
-    none: 'No pain',
-    worst: 'Worst pain',
+    legend: '0 none – {{maxLevel}} worst',
   },
   otherFields: 'From other templates',
   emptyError: 'Write something or add a photo',
-  open: 'Open the chart of {{date}}',
   previous: {
     title: 'Previous chart',
-    copy: 'Start from this chart',
+    open: 'Start from previous chart',
+    copy: 'Copy into the new chart',
     copied: 'Filled in from the previous chart',
   },
   latest: {

@@ -8,7 +8,7 @@ export const chart: Translation<typeof english> = {
   template: 'テンプレート',
   body: 'メモ',
   bodyPlaceholder: '次回のために残しておきたいこと',
-  photos: '写真',
+  photos: '写真 {{photoCount}} / {{maxCount}}',
   templates: { beauty: '美容', chiro: '整体', education: '教室', free: 'フリー' },
   fields: {
     menu: 'メニュー',
@@ -43,14 +43,13 @@ export const chart: Translation<typeof english> = {
   },
   pain: {
     value: '{{level}} / {{maxLevel}}',
-    none: '痛みなし',
-    worst: '最も強い痛み',
+    legend: '0 なし 〜 {{maxLevel}} 最大',
   },
   otherFields: 'ほかのテンプレートの入力内容',
   emptyError: '内容を入力するか、写真を追加してください',
-  open: '{{date}}のカルテを開く',
   previous: {
     title: '前回のカルテ',
+    open: '前回のカルテから作成',
     copy: 'この内容を引き継ぐ',
     copied: '前回のカルテの内容を引き継ぎました',
   },

@@ -1,0 +1,1 @@
+export { ChartEditScreen as default } from '@/components/chart/ChartEditScreen';
