@@ -37,3 +37,8 @@ export function canConvertValues(fromType: CustomItemType, toType: CustomItemTyp
 export function getNextItemOrder(items: CustomItem[]): number {
   return Math.max(-1, ...items.map(({ order }) => order)) + 1;
 }
+
+/** Returns the ids of `items` with the two items' positions exchanged. */
+export function swapItemIds(items: CustomItem[], firstId: string, secondId: string): string[] {
+  return items.map(({ id }) => (id === firstId ? secondId : id === secondId ? firstId : id));
+}

@@ -32,6 +32,7 @@ export const customItem = {
     activeHint: 'Turning it off keeps what you entered.',
   },
   addChoice: 'Add a choice',
+  moveChoiceUp: 'Move choice {{number}} up',
   removeChoice: 'Remove choice {{number}}',
   choicesHint:
     'Renaming a choice updates every customer who has it. If you remove one, those customers keep it.',

@@ -37,6 +37,7 @@ export const customItem: Translation<typeof english> = {
     activeHint: 'オフにしても入力済みの内容は残ります。',
   },
   addChoice: '選択肢を追加',
+  moveChoiceUp: '選択肢{{number}}を上へ',
   removeChoice: '選択肢{{number}}を削除',
   choicesHint:
     '選択肢の名前を変えると、入力済みのお客様にも反映されます。選択肢を削除しても、入力済みの内容は残ります。',

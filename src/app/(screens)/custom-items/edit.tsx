@@ -1,0 +1,1 @@
+export { CustomItemEditScreen as default } from '@/components/customItem/CustomItemEditScreen';

@@ -1,0 +1,1 @@
+export { CustomItemListScreen as default } from '@/components/customItem/CustomItemListScreen';
