@@ -1,4 +1,4 @@
-function normalizeLabel(label: string): string {
+export function normalizeLabel(label: string): string {
   return label.normalize('NFKC').trim().toLowerCase();
 }
 
