@@ -34,6 +34,7 @@ function TemplateField({ control, fieldKey }: TemplateFieldProps) {
       label={t(`chart.fields.${fieldKey}`)}
       placeholder={t(`chart.placeholders.${fieldKey}`)}
       multiline
+      isCompact
     />
   );
 }
