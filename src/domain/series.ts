@@ -11,7 +11,7 @@ import {
   type SeriesPattern,
 } from './repeat';
 import type { ReservationStatus } from './reservation';
-import type { TimeSlot } from './timeSlot';
+import type { RepeatingSlot, TimeSlot } from './timeSlot';
 
 /** A reservation or a blocked time, which has no status. */
 export interface Occurrence extends TimeSlot {
@@ -84,6 +84,13 @@ export function getStoredRule(detail: OccurrenceDetail | null): RepeatRule | nul
   const { intervalUnit, intervalCount } = detail.pattern;
   const { date } = detail.following.at(-1) ?? detail.occurrence;
   return { intervalUnit, intervalCount, end: { type: 'date', date } };
+}
+
+export function getEffectiveRule(
+  detail: OccurrenceDetail | null,
+  repeat: RepeatChange,
+): RepeatRule | null {
+  return repeat === 'unchanged' ? getStoredRule(detail) : repeat;
 }
 
 /** Returns undefined for a date off the pattern, which an individually moved occurrence has. */
@@ -165,4 +172,17 @@ export function planSeries<Item extends Occurrence>(
         !takenDates.includes(addedDate),
     ),
   };
+}
+
+/** Returns `slot` followed by the slots that saving it for the following occurrences results in. */
+export function listPlannedSlots(detail: OccurrenceDetail | null, slot: RepeatingSlot): TimeSlot[] {
+  const { kept, addedDates } = planSeries(detail, slot.date, slot.repeat);
+  const stored = detail?.occurrence;
+  const changes =
+    stored && getSharedChanges(stored, { ...stored, start: slot.start, end: slot.end });
+  return [
+    slot,
+    ...kept.map((item) => ({ ...item, ...changes })),
+    ...addedDates.map((date) => ({ ...slot, date })),
+  ].map(({ date, start, end }) => ({ date, start, end }));
 }

@@ -130,6 +130,17 @@ export async function saveOccurrence<Item extends Occurrence>(
   return { savedCount: items.length, overlaps: await listOccurrenceOverlaps(transaction, items) };
 }
 
+export function saveBlockedTime(
+  { database, adapters }: AppContext,
+  request: SaveOccurrenceRequest<BlockedTime>,
+): Promise<SaveOccurrenceResult> {
+  return database.transaction((transaction) =>
+    saveOccurrence(transaction, OCCURRENCE_REPOSITORIES.blockedTime, request, {
+      createId: () => adapters.cryptography.createUuid(),
+    }),
+  );
+}
+
 export interface OccurrenceKey {
   kind: SlotKind;
   id: string;

@@ -63,7 +63,6 @@ export const reservation = {
     warning: 'Overlaps {{items}}',
     warningWithMore: 'Overlaps {{items}}, and {{count}} more',
   },
-  savedDates: 'Saved {{count}} dates',
   saleRemoval: {
     notice: 'Saving with this status removes the sale.',
     title: 'Remove the sale?',

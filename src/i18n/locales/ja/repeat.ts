@@ -4,9 +4,12 @@ import type { repeat as english } from '../en/repeat';
 export const repeat: Translation<typeof english> = {
   title: '繰り返し',
   frequencies: { never: 'なし', week: '週ごと', month: '毎月' },
+  hint: '「週ごと」か「毎月」を選ぶと、決まった時間を2年先までまとめて入れられます。',
+  savedDates: '{{count}}回分を保存しました',
   every: '間隔',
   weeks_other: '{{count}}週',
-  everyWeeks_other: '{{count}}週ごと',
+  everyWeek: '毎週',
+  everyWeeks: '{{weekCount}}週ごと',
   everyMonth: '毎月',
   ends: '繰り返しの終了',
   endTypes: { count: '回数で指定', date: '日付で指定' },

@@ -65,7 +65,6 @@ export const reservation: Translation<typeof english> = {
     warning: '{{items}}と重なっています',
     warningWithMore: '{{items}}ほか{{count}}件と重なっています',
   },
-  savedDates: '{{count}}回分を保存しました',
   saleRemoval: {
     notice: 'このステータスで保存すると、会計が削除されます。',
     title: '会計を削除しますか？',

@@ -1,0 +1,1 @@
+export { BlockedTimeEditScreen as default } from '@/components/blockedTime/BlockedTimeEditScreen';

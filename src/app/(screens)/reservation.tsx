@@ -1,0 +1,1 @@
+export { ReservationEditScreen as default } from '@/components/reservation/ReservationEditScreen';
