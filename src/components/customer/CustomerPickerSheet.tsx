@@ -86,6 +86,11 @@ export function CustomerPickerSheet({
     onSelect({ type: 'new', ...customer });
   }
 
+  function selectOnlyNameMatch() {
+    const [match, ...otherMatches] = nameMatches;
+    if (match && otherMatches.length === 0 && !nameQuery.isFetching) selectExisting(match.id);
+  }
+
   if (draft) {
     return (
       <Sheet title={t('reservation.customer.new')} onClose={onClose} isFullHeight>
@@ -99,6 +104,7 @@ export function CustomerPickerSheet({
         label={t(canCreate ? 'reservation.picker.search' : 'reservation.picker.searchExisting')}
         text={inputText}
         onChangeText={setInputText}
+        onSubmit={selectOnlyNameMatch}
       />
       <CustomerPickerGroup
         title={t('reservation.picker.sameName')}

@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { Controller } from 'react-hook-form';
 
+import { LatestChartCard } from '@/components/chart/LatestChartCard';
 import { ListCard } from '@/components/common/Card';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { ReminderRow } from '@/components/reminder/ReminderRow';
@@ -93,6 +94,7 @@ export function ReservationEditor({
         {!customer?.deleted && <RepeatRow recordId={id} field={slotField} detail={detail} />}
         <MemoRow control={form.control} />
       </ListCard>
+      {activeCustomer && <LatestChartCard customerId={activeCustomer.id} date={slot.date} />}
     </FormScreen>
   );
 }

@@ -86,7 +86,8 @@ export function useReservationActions(
     if (isDirty || !detail) {
       const result = await storeValues(values);
       if (!result) return;
-      showSaveFeedback(result, values.slot.date);
+      // A plain "Saved" over the sale form would suggest that the sale is saved.
+      if (result.overlaps.length > 0) showSaveFeedback(result, values.slot.date);
     }
     leaveScreen(() => router.replace(routes.editSale({ reservationId: id })));
   });
