@@ -1,0 +1,1 @@
+export { DuplicateListScreen as default } from '@/components/merge/DuplicateListScreen';
