@@ -2,6 +2,7 @@ import { and, between, count, desc, eq, inArray, lt, ne, sql, type SQL } from 'd
 
 import { groupBy } from '@/domain/collections';
 import { getMonthRange, type LocalDate, type YearMonth } from '@/domain/date';
+import { PAGE_SIZE } from '@/domain/page';
 import {
   isAllDay,
   type MonthSummary,
@@ -15,8 +16,6 @@ import { customers } from './schema/customers';
 import { products } from './schema/products';
 import { blockedTimes, reservationItems, reservations } from './schema/reservations';
 import { sales } from './schema/sales';
-
-export const OPEN_RESERVATION_PAGE_SIZE = 30;
 
 export type OpenReservationCursor = Pick<ScheduledReservation, 'date' | 'start' | 'id'>;
 
@@ -159,6 +158,6 @@ export async function listOpenReservations(
     : undefined;
   const rows = await selectReservationRows(database, and(isOpen(today), followsCursor))
     .orderBy(desc(date), desc(start), desc(id))
-    .limit(OPEN_RESERVATION_PAGE_SIZE);
+    .limit(PAGE_SIZE);
   return attachProducts(database, rows);
 }

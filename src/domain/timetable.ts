@@ -4,7 +4,8 @@ import { MINUTES_PER_DAY, MINUTES_PER_HOUR, type MinuteOfDay, type TimeRange } f
 export const SLOT_MINUTES = 15;
 
 const DEFAULT_AXIS_START = 6 * MINUTES_PER_HOUR;
-const EMPTY_DAY_FOCUS_MINUTE = 9 * MINUTES_PER_HOUR;
+const EMPTY_DAY_OPENING_MINUTE = 9 * MINUTES_PER_HOUR;
+const ELAPSED_MINUTES_IN_VIEW = 90;
 
 /** `start` and `end` are the drawn range, which is at least one slot long. */
 export interface TimetableBlock<Entry> extends TimeRange {
@@ -61,14 +62,23 @@ export function layOutBlocks<Entry extends TimeRange>(entries: Entry[]): Timetab
   );
 }
 
-/** Returns the minute at which a day opens. `currentMinute` is undefined on any day but today. */
-export function getFocusMinute(
-  sortedEntries: ScheduleEntry[],
-  currentMinute: MinuteOfDay | undefined,
-): MinuteOfDay {
+/** Returns the first minute in view on a day other than today. */
+export function getOpeningMinute(sortedEntries: ScheduleEntry[]): MinuteOfDay {
   const firstReservation = sortedEntries.find(({ kind }) => kind === 'reservation');
-  const firstStart = sortedEntries[0]?.start ?? EMPTY_DAY_FOCUS_MINUTE;
-  return currentMinute ?? firstReservation?.start ?? Math.min(firstStart, EMPTY_DAY_FOCUS_MINUTE);
+  const firstStart = sortedEntries[0]?.start ?? EMPTY_DAY_OPENING_MINUTE;
+  return firstReservation?.start ?? Math.min(firstStart, EMPTY_DAY_OPENING_MINUTE);
+}
+
+/** Returns the first minute in view today: a while before now, without cutting off a block's title. */
+export function getTodayOpeningMinute(
+  sortedRanges: TimeRange[],
+  currentMinute: MinuteOfDay,
+): MinuteOfDay {
+  const minute = currentMinute - ELAPSED_MINUTES_IN_VIEW;
+  const cutRange = sortedRanges.find(
+    ({ start, end }) => start < minute && end > minute && minute - start <= ELAPSED_MINUTES_IN_VIEW,
+  );
+  return cutRange?.start ?? minute;
 }
 
 /** Returns the start of the slot that holds `minute`, which may be fractional or off the axis. */

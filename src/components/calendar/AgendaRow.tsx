@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -8,36 +7,12 @@ import { isOccupyingStatus } from '@/domain/reservation';
 import type { ScheduleEntry } from '@/domain/schedule';
 import { formatTime } from '@/domain/time';
 import { isAllDayBlockedTime } from '@/domain/timetable';
-import { routes } from '@/navigation/routes';
 import { useTheme } from '@/theme/ThemeProvider';
-import { COMPACT_FONT_SCALE_LIMIT } from '@/theme/typography';
 
+import { CheckOutButton } from './CheckOutButton';
 import { getEntryColors } from './entryColors';
 import { openEntry } from './openEntry';
 import { useScheduleText } from './useScheduleText';
-
-function CheckOutButton({ reservationId, name }: { reservationId: string; name: string }) {
-  const { t } = useTranslation();
-  return (
-    <Pressable
-      role="button"
-      accessibilityHint={name}
-      onPress={() => router.navigate(routes.editSale({ reservationId }))}
-      className="min-h-11 justify-center active:opacity-60"
-    >
-      <View className="min-h-8 min-w-14 items-center justify-center rounded-full bg-accent px-3">
-        <Text
-          variant="secondary"
-          isBold
-          color="onAccent"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-        >
-          {t('calendar.checkOut')}
-        </Text>
-      </View>
-    </Pressable>
-  );
-}
 
 function TimeColumn({ entry }: { entry: ScheduleEntry }) {
   const { t } = useTranslation();

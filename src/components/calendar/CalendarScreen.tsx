@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 
 import { Screen, ScreenScrollView } from '@/components/layout/Screen';
+import { AdBanner } from '@/components/plus/AdBanner';
+import { WelcomeCard } from '@/components/setup/WelcomeCard';
 import { getDefaultDate } from '@/domain/calendar';
 import { getToday, toYearMonth, type YearMonth } from '@/domain/date';
 import { routes } from '@/navigation/routes';
@@ -32,7 +34,9 @@ export function CalendarScreen() {
         onAddPress={openNewReservation}
       />
       <ScreenScrollView>
+        <WelcomeCard />
         <MonthPager selectedDate={selectedDate} onMonthChange={showMonth} />
+        <AdBanner />
         <OpenReservationsNotice />
         <Agenda date={selectedDate} onAddPress={openNewReservation} />
       </ScreenScrollView>

@@ -14,9 +14,9 @@ import { DayBadge } from './DayBadge';
 import { DAY_COLORS } from './dayColors';
 import { useScheduleText } from './useScheduleText';
 
-const MAX_ROKUYO_FONT_SIZE = 10;
+const MAX_ROKUYO_FONT_SIZE = 9.5;
 // The mean width of a letter of the longest label, relative to the font size.
-const LETTER_WIDTH_RATIO = 0.58;
+const LETTER_WIDTH_RATIO = 0.53;
 
 interface DayCellProps {
   date: LocalDate;

@@ -6,30 +6,32 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LocalDate } from '@/domain/date';
 import type { ScheduleEntry } from '@/domain/schedule';
 import { toMinuteOfDay, type MinuteOfDay } from '@/domain/time';
-import { getAxisStart, getFocusMinute, layOutBlocks } from '@/domain/timetable';
+import {
+  getAxisStart,
+  getOpeningMinute,
+  getTodayOpeningMinute,
+  layOutBlocks,
+} from '@/domain/timetable';
 import { useToday } from '@/hooks/useClock';
 import { routes } from '@/navigation/routes';
 
 import { CurrentTimeLine } from './CurrentTimeLine';
 import { DraftBlock } from './DraftBlock';
 import { EntryBlock } from './EntryBlock';
-import { HOUR_HEIGHT, toHeight, TOP_PADDING, TRAILING_WIDTH } from './geometry';
+import { toHeight, TOP_PADDING, TRAILING_WIDTH } from './geometry';
 import { HourAxis } from './HourGrid';
 import { SlotSurface } from './SlotSurface';
 import { useBlockDrag } from './useBlockDrag';
 import { useTimetableScroll } from './useTimetableScroll';
 
-// Today opens with the time before now in view, where the visit in progress starts.
-const ELAPSED_TIME_HEIGHT = 2 * HOUR_HEIGHT;
-
 export function Timetable({ date, entries }: { date: LocalDate; entries: ScheduleEntry[] }) {
   const { bottom } = useSafeAreaInsets();
   const isToday = date === useToday();
   const axisStart = getAxisStart(entries);
-  const focusMinute = getFocusMinute(entries, isToday ? toMinuteOfDay(new Date()) : undefined);
-  const scroll = useTimetableScroll(
-    toHeight(focusMinute - axisStart) - (isToday ? ELAPSED_TIME_HEIGHT : 0),
-  );
+  const openingMinute = isToday
+    ? getTodayOpeningMinute(entries, toMinuteOfDay(new Date()))
+    : getOpeningMinute(entries);
+  const scroll = useTimetableScroll(toHeight(openingMinute - axisStart));
   const { scrollRef, scrollProps } = scroll;
   const { draft, dragHandlers } = useBlockDrag(entries, axisStart, scroll);
 

@@ -3,11 +3,12 @@ import {
   getMonthSummary,
   listDayEntries,
   listOpenReservations,
-  OPEN_RESERVATION_PAGE_SIZE,
   type OpenReservationCursor,
 } from '@/db/scheduleRepository';
 import type { LocalDate, YearMonth } from '@/domain/date';
+import { PAGE_SIZE } from '@/domain/page';
 import type { MonthSummary, ScheduledReservation, ScheduleEntry } from '@/domain/schedule';
+import { setUnsoldStatus, type UnsoldStatusChange } from '@/services/openReservations';
 
 import { baseApi, createQueryFn } from './baseApi';
 
@@ -34,12 +35,16 @@ const scheduleApi = baseApi.injectEndpoints({
     >({
       infiniteQueryOptions: {
         initialPageParam: null,
-        getNextPageParam: (lastPage) => lastPage[OPEN_RESERVATION_PAGE_SIZE - 1],
+        getNextPageParam: (lastPage) => lastPage[PAGE_SIZE - 1],
       },
       queryFn: createQueryFn(({ database }, { queryArg: today, pageParam }) =>
         listOpenReservations(database, today, pageParam),
       ),
       providesTags: RESERVATION_TAGS,
+    }),
+    setUnsoldStatus: build.mutation<void, UnsoldStatusChange>({
+      queryFn: createQueryFn(setUnsoldStatus),
+      invalidatesTags: ['Reservation'],
     }),
   }),
 });
@@ -49,4 +54,5 @@ export const {
   useListDayEntriesQuery,
   useCountOpenReservationsQuery,
   useListOpenReservationsInfiniteQuery,
+  useSetUnsoldStatusMutation,
 } = scheduleApi;

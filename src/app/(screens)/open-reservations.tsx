@@ -1,0 +1,1 @@
+export { OpenReservationsScreen as default } from '@/components/calendar/OpenReservationsScreen';

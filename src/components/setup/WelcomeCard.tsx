@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Illustration } from '@/components/common/Illustration';
+import { Text } from '@/components/common/Text';
+import { useAction } from '@/hooks/useAction';
+import { routes } from '@/navigation/routes';
+import { useDismissSetupMutation, useIsSetupOfferedQuery } from '@/store/api/setupApi';
+
+/** Offers the setup on a fresh install, and renders nothing otherwise. */
+export function WelcomeCard() {
+  const { t } = useTranslation();
+  const { data: isOffered } = useIsSetupOfferedQuery();
+  const [dismissSetup] = useDismissSetupMutation();
+  const dismissAction = useAction(() => dismissSetup().unwrap());
+  if (!isOffered) return null;
+
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <Illustration icon="storefront" size={64} />
+        <View className="flex-1">
+          <Text role="heading" variant="heading">
+            {t('setup.welcome.title')}
+          </Text>
+          <Text variant="secondary" color="muted">
+            {t('setup.welcome.message')}
+          </Text>
+        </View>
+      </View>
+      <View className="flex-row gap-2">
+        <Button variant="text" label={t('setup.welcome.dismiss')} onPress={dismissAction.run} />
+        <Button
+          label={t('setup.welcome.start')}
+          onPress={() => router.navigate(routes.setup)}
+          className="flex-1"
+        />
+      </View>
+    </Card>
+  );
+}
