@@ -61,6 +61,7 @@ CREATE TABLE `customer_search` (
 );
 --> statement-breakpoint
 CREATE INDEX `customer_search_name_index` ON `customer_search` (`name`);--> statement-breakpoint
+CREATE INDEX `customer_search_reading_index` ON `customer_search` (`reading`);--> statement-breakpoint
 CREATE TABLE `customer_tags` (
 	`customer_id` text NOT NULL,
 	`tag_id` text NOT NULL,

@@ -57,7 +57,10 @@ export const customerSearch = sqliteTable(
     /** Every searchable field, including the name, the reading and custom values. */
     profile: text().notNull(),
   },
-  (table) => [index('customer_search_name_index').on(table.name)],
+  (table) => [
+    index('customer_search_name_index').on(table.name),
+    index('customer_search_reading_index').on(table.reading),
+  ],
 );
 
 export const tags = sqliteTable('tags', {
