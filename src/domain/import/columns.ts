@@ -4,8 +4,8 @@ import {
   type CustomItem,
   type CustomItemType,
 } from '../customItem';
-import { normalizeSearchText } from '../search';
-import { findFieldByHeader, type ImportField } from './headers';
+import { isSameLabel } from '../label';
+import { findFieldByHeader, IMPORT_FIELDS, type ImportField } from './headers';
 import { detectDateOrder } from './parseDate';
 import type { Sheet } from './readSheet';
 
@@ -37,14 +37,11 @@ function formatColumnLetter(index: number): string {
   return index < 26 ? letter : formatColumnLetter(Math.floor(index / 26) - 1) + letter;
 }
 
-export function createCustomItemTarget({ id, label, type }: CustomItem): ColumnTarget {
+function createCustomItemTarget({ id, label, type }: CustomItem): ColumnTarget {
   return { kind: 'customItem', itemId: id, label, type };
 }
 
-export function createNewCustomItemTarget(
-  header: string,
-  type: CustomItemType = 'text',
-): ColumnTarget {
+function createNewCustomItemTarget(header: string, type: CustomItemType = 'text'): ColumnTarget {
   const label = Array.from(header).slice(0, MAX_CUSTOM_ITEM_LABEL_LENGTH).join('');
   return { kind: 'customItem', itemId: null, label, type };
 }
@@ -62,8 +59,7 @@ function suggestTarget(header: string, customItems: CustomItem[]): ColumnTarget 
   if (field) return { kind: field };
 
   const item = customItems.find(
-    (candidate) =>
-      candidate.active && normalizeSearchText(candidate.label) === normalizeSearchText(header),
+    (candidate) => candidate.active && isSameLabel(candidate.label, header),
   );
   return item ? createCustomItemTarget(item) : { kind: 'labeledMemo' };
 }
@@ -84,6 +80,24 @@ export function suggestColumns({ header, rows }: Sheet, customItems: CustomItem[
       target: suggestTarget(headerText, customItems),
     };
   });
+}
+
+/** Returns the targets that the owner can choose for `column`. */
+export function listTargetOptions(
+  { header }: ImportColumn,
+  customItems: CustomItem[],
+): ColumnTarget[] {
+  const suggestedTarget = suggestTarget(header, []);
+  const newItemTarget =
+    suggestedTarget.kind === 'customItem' ? suggestedTarget : createNewCustomItemTarget(header);
+  const isLabelTaken = customItems.some(({ label }) => isSameLabel(label, header));
+  return [
+    { kind: 'skip' },
+    { kind: 'labeledMemo' },
+    ...(isLabelTaken ? [] : [newItemTarget]),
+    ...customItems.filter(({ active }) => active).map(createCustomItemTarget),
+    ...IMPORT_FIELDS.filter((kind) => kind !== 'skip').map((kind) => ({ kind })),
+  ];
 }
 
 export function hasNameColumn(columns: ImportColumn[]): boolean {

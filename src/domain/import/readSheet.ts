@@ -10,8 +10,15 @@ export const MAX_IMPORT_ROW_COUNT = 50_000;
 /** The number of leading rows in which the header is looked for. */
 const HEADER_SEARCH_ROW_COUNT = 20;
 const SEPARATORS = [',', '\t', ';', '|'];
-// The first bytes of a ZIP archive (.xlsx, .numbers, .ods) and of an OLE file (.xls).
-const WORKBOOK_SIGNATURES = ['80,75,3,4', '208,207,17,224'];
+
+/** The first bytes of files that are chosen by mistake. */
+const FILE_SIGNATURES = [
+  { format: 'ZIP (.xlsx, .numbers)', prefix: [0x50, 0x4b, 0x03, 0x04], cause: 'workbook' },
+  { format: 'OLE (.xls)', prefix: [0xd0, 0xcf, 0x11, 0xe0], cause: 'workbook' },
+  { format: 'PDF', prefix: [0x25, 0x50, 0x44, 0x46], cause: 'notText' },
+  { format: 'JPEG', prefix: [0xff, 0xd8, 0xff], cause: 'notText' },
+  { format: 'PNG', prefix: [0x89, 0x50, 0x4e, 0x47], cause: 'notText' },
+] as const;
 
 export interface SheetRow {
   /** The row's number in a spreadsheet, from 1. */
@@ -68,10 +75,17 @@ function separateHeader(rows: SheetRow[]): Sheet {
   };
 }
 
+/** For a header in which no name was recognized, and which was therefore read as a customer. */
+export function promoteFirstRowToHeader({ rows }: Sheet): Sheet {
+  return { header: rows[0] ?? null, rows: rows.slice(1) };
+}
+
 export function readSheet(bytes: Uint8Array): ReadSheetResult {
   if (isFileTooLarge(bytes.length)) return { problem: { cause: 'tooLarge' } };
-  if (WORKBOOK_SIGNATURES.includes(bytes.subarray(0, 4).join()))
-    return { problem: { cause: 'workbook' } };
+  const signature = FILE_SIGNATURES.find(({ prefix }) =>
+    prefix.every((byte, index) => bytes[index] === byte),
+  );
+  if (signature) return { problem: { cause: signature.cause } };
 
   const text = Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' });
   if (text.includes('\0')) return { problem: { cause: 'notText' } };

@@ -1,0 +1,1 @@
+export { DataTransferScreen as default } from '@/components/dataTransfer/DataTransferScreen';
