@@ -56,5 +56,7 @@ export const routes = {
   editSale: (params: { id?: string; reservationId?: string }) => buildHref('/sale', params),
   editProduct: (params: { id?: string }) => buildHref('/products/edit', params),
   editCustomItem: (params: { id?: string }) => buildHref('/custom-items/edit', params),
+  photos: (hashes: string[], index: number) =>
+    buildHref('/photos', { hashes: hashes.join(','), index }),
   paywall: (feature?: PaidFeature) => buildHref('/paywall', { feature }),
 } as const;
