@@ -1,4 +1,4 @@
-import { count, desc, eq, inArray, sql } from 'drizzle-orm';
+import { desc, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Chart, ChartInput } from '@/domain/chart';
 import { groupBy } from '@/domain/collections';
@@ -53,14 +53,6 @@ export async function findChart(database: Queryable, chartId: string): Promise<C
   const rows = await database.select().from(charts).where(eq(charts.id, chartId));
   const [chart] = await attachPhotoHashes(database, rows);
   return chart ?? null;
-}
-
-export async function countCharts(database: Queryable, customerId: string): Promise<number> {
-  const [row] = await database
-    .select({ chartCount: count() })
-    .from(charts)
-    .where(eq(charts.customerId, customerId));
-  return row?.chartCount ?? 0;
 }
 
 /** Creates or replaces the chart with its photos and search text. */

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { BackHandler, Linking, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { findLatestChart } from '@/db/chartRepository';
@@ -120,6 +120,20 @@ describe('the camera', () => {
 
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
+
+  if (Platform.OS === 'android') {
+    it('closes on the back button', async () => {
+      await renderNewChart();
+      const addListener = jest.spyOn(BackHandler, 'addEventListener');
+      await openCamera();
+
+      const [, latestListener] = addListener.mock.lastCall;
+      act(() => void latestListener());
+      await waitUntilIdle();
+
+      expect(screen.queryByRole('button', { name: 'Take photo' })).not.toBeOnTheScreen();
+    });
+  }
 
   it('explains that it could not start', async () => {
     const { adapters } = await renderNewChart();

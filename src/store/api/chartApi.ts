@@ -1,5 +1,6 @@
-import { countCharts, deleteChart, findLatestChart, listCharts } from '@/db/chartRepository';
+import { deleteChart, findLatestChart, listCharts } from '@/db/chartRepository';
 import type { Chart, ChartInput } from '@/domain/chart';
+import { buildPage, PAGE_QUERY_LIMIT, type Page } from '@/domain/page';
 import {
   loadChartEditorData,
   saveCustomerChart,
@@ -8,6 +9,7 @@ import {
 } from '@/services/charts';
 
 import { baseApi, createQueryFn } from './baseApi';
+import { OFFSET_PAGE_OPTIONS } from './pageOptions';
 
 const PAGE_SIZE = 20;
 
@@ -24,8 +26,14 @@ const chartApi = baseApi.injectEndpoints({
       ),
       providesTags: ['Chart'],
     }),
-    countCharts: build.query<number, string>({
-      queryFn: createQueryFn(({ database }, customerId) => countCharts(database, customerId)),
+    listCustomerCharts: build.infiniteQuery<Page<Chart>, string, number>({
+      infiniteQueryOptions: OFFSET_PAGE_OPTIONS,
+      queryFn: createQueryFn(async ({ database }, { queryArg: customerId, pageParam: offset }) =>
+        buildPage(
+          await listCharts(database, customerId, { limit: PAGE_QUERY_LIMIT, offset }),
+          offset,
+        ),
+      ),
       providesTags: ['Chart'],
     }),
     getLatestChart: build.query<Chart | null, string>({
@@ -49,7 +57,7 @@ const chartApi = baseApi.injectEndpoints({
 
 export const {
   useListChartsInfiniteQuery,
-  useCountChartsQuery,
+  useListCustomerChartsInfiniteQuery,
   useGetLatestChartQuery,
   useGetChartEditorDataQuery,
   useSaveChartMutation,
