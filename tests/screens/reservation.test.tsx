@@ -157,7 +157,7 @@ describe('Saving a reservation', () => {
   it('shows the overlap together with the notification hint', async () => {
     await renderNewReservation(async (context) => {
       await context.adapters.billing.setState('subscribed');
-      context.adapters.notifier.isPermissionGranted = false;
+      context.adapters.notifier.permission = 'denied';
       await addOverlappingReservation(context);
     });
     await tap('Reminder');

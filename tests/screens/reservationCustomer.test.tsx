@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { eraseCustomer, findCustomer } from '@/db/customerRepository';
 import { countCustomers } from '@/db/customerSearchRepository';
 import { countTaps, enterText, tap, waitUntilIdle } from '@tests/support/actions';
+import { pickNewCustomer, searchCustomerPicker } from '@tests/support/customerPicker';
 import {
   addChart,
   addCustomer,
@@ -12,11 +13,7 @@ import {
   buildSaleLine,
 } from '@tests/support/records';
 import { renderApp } from '@tests/support/renderApp';
-import {
-  listStoredReservations,
-  pickNewCustomer,
-  searchCustomerPicker,
-} from '@tests/support/reservations';
+import { listStoredReservations } from '@tests/support/reservations';
 
 async function addReturningCustomer({ database }) {
   const perm = await addProduct(database, { name: 'Perm', durationMin: 90 });

@@ -2,7 +2,6 @@ import { asc } from 'drizzle-orm';
 
 import { blockedTimes, reservations, series } from '@/db/schema/reservations';
 
-import { enterText, tap } from './actions';
 import { addBlockedTime, addCustomer, addReservation } from './records';
 
 export const WEEKLY_DATES = ['2027-01-21', '2027-01-28', '2027-02-04', '2027-02-11'];
@@ -42,14 +41,4 @@ export async function addWeeklyBlockedTimes(database) {
   for (const [index, date] of WEEKLY_DATES.entries()) {
     await addBlockedTime(database, { id: `blocked-time-${index}`, seriesId, date });
   }
-}
-
-export function searchCustomerPicker(text) {
-  return enterText('Search or type a new name', text);
-}
-
-/** Types `name` in the open customer picker and takes it as a new customer. */
-export async function pickNewCustomer(name) {
-  await searchCustomerPicker(name);
-  await tap(`Add “${name}”`);
 }
