@@ -31,6 +31,7 @@ export function createBrowserAdapters(): Omit<Adapters, 'billing' | 'apiUrl'> {
     biometrics: new FakeBiometrics(),
     screenPrivacy: new FakeScreenPrivacy(),
     network: { isOffline: async () => !navigator.onLine },
+    httpAdapter: 'xhr',
     DateTimePicker: BrowserDateTimePicker,
     AdSlot: EmptyAdSlot,
   };

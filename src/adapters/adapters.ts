@@ -1,3 +1,4 @@
+import type { AxiosRequestConfig } from 'axios';
 import type { ComponentType } from 'react';
 
 import type { Billing } from './billing';
@@ -34,6 +35,8 @@ export interface Adapters {
   network: Network;
   /** Base URL of the backup server; undefined in a build that was configured without one. */
   apiUrl: string | undefined;
+  /** How axios sends requests. */
+  httpAdapter: AxiosRequestConfig['adapter'];
   DateTimePicker: ComponentType<DateTimePickerProps>;
   AdSlot: ComponentType;
 }

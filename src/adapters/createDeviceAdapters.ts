@@ -34,6 +34,7 @@ export function createDeviceAdapters(): Adapters {
     screenPrivacy: deviceScreenPrivacy,
     network: createDeviceNetwork(),
     apiUrl: getAppConfig().apiUrl,
+    httpAdapter: 'xhr',
     DateTimePicker: DeviceDateTimePicker,
     AdSlot: EmptyAdSlot,
   };

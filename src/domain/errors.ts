@@ -11,6 +11,10 @@ const ERROR_CODES = [
   'server',
   'unauthorized',
   'rateLimited',
+  'quotaExceeded',
+  'serverNotConfigured',
+  'snapshotNewer',
+  'snapshotDamaged',
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];

@@ -4,6 +4,8 @@ import { Platform, View } from 'react-native';
 
 import { useAdapters } from '@/hooks/useAdapters';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useAppSelector } from '@/store/hooks';
+import { selectIsContentHidden } from '@/store/lockSlice';
 
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -27,6 +29,7 @@ export function DateTimePrompt({
   const { t } = useTranslation();
   const { DateTimePicker } = useAdapters();
   const language = useLanguage();
+  const isContentHidden = useAppSelector(selectIsContentHidden);
   const [value, setValue] = useState(initialValue);
   const pickerProps = { mode, label, value, language, onDismiss: onClose };
 
@@ -35,7 +38,10 @@ export function DateTimePrompt({
     onClose();
   }
 
-  if (Platform.OS === 'android') return <DateTimePicker {...pickerProps} onChange={confirmValue} />;
+  if (Platform.OS === 'android') {
+    // The native dialog would stay above the lock screen.
+    return isContentHidden ? null : <DateTimePicker {...pickerProps} onChange={confirmValue} />;
+  }
 
   return (
     <Sheet title={label} onClose={onClose}>

@@ -8,6 +8,12 @@ export const errors = {
   server: 'The Najimi service is having trouble. Please try again later.',
   unauthorized: 'You have been signed out. Please sign in again.',
   rateLimited: 'Too many attempts. Please wait a while and try again.',
+  quotaExceeded:
+    'Your backup space is full. Delete older backups; their space is freed within 7 days.',
+  serverNotConfigured: 'This version of Najimi is not connected to an online service.',
+  snapshotNewer:
+    'This backup was made by a newer version of Najimi. Update the app, then try again.',
+  snapshotDamaged: 'This backup is damaged or incomplete. Please choose another one.',
   loadTitle: 'Could not load this',
   startup: {
     title: 'Najimi could not open your data',

@@ -11,6 +11,13 @@ export const errors: Translation<typeof english> = {
   server: 'Najimiのサービスで問題が起きています。しばらくしてからお試しください。',
   unauthorized: 'ログインの有効期限が切れました。もう一度ログインしてください。',
   rateLimited: '回数が上限に達しました。時間をおいてからお試しください。',
+  quotaExceeded:
+    'バックアップの保存容量がいっぱいです。古いバックアップを削除すると、7日以内に空きができます。',
+  serverNotConfigured: 'このバージョンのNajimiはオンラインサービスに対応していません。',
+  snapshotNewer:
+    'このバックアップは新しいバージョンのNajimiで作成されています。アプリを更新してからお試しください。',
+  snapshotDamaged:
+    'このバックアップは破損しているため使えません。別のバックアップを選んでください。',
   loadTitle: '読み込めませんでした',
   startup: {
     title: 'データを開けませんでした',
