@@ -1,6 +1,7 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { createSerialQueue } from '@/db/serialQueue';
 import { reconcileReminders } from '@/services/reminders';
 import {
   invalidateReminders,
@@ -31,7 +32,7 @@ export function useReminderReconciliation(): void {
   const { data: permission, fulfilledTimeStamp: permissionReadAt } =
     useGetNotificationPermissionQuery();
   // Overlapping runs could let an older schedule overwrite a newer one.
-  const queueTailRef = useRef(Promise.resolve());
+  const [runSerially] = useState(createSerialQueue);
 
   useAppStateChange((appState) => {
     if (appState === 'active') dispatch(invalidateReminders());
@@ -39,8 +40,19 @@ export function useReminderReconciliation(): void {
 
   useEffect(() => {
     if (reminders === undefined) return;
-    queueTailRef.current = queueTailRef.current
-      .then(() => reconcileReminders(notifier, reminders, { t, language, isNameHidden }))
-      .catch(() => showWarning(t('reminder.schedulingFailed')));
-  }, [notifier, reminders, permission, permissionReadAt, t, language, isNameHidden, showWarning]);
+    const options = { t, language, isNameHidden };
+    runSerially(() => reconcileReminders(notifier, reminders, options)).catch(() =>
+      showWarning(t('reminder.schedulingFailed')),
+    );
+  }, [
+    runSerially,
+    notifier,
+    reminders,
+    permission,
+    permissionReadAt,
+    t,
+    language,
+    isNameHidden,
+    showWarning,
+  ]);
 }

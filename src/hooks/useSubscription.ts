@@ -9,11 +9,13 @@ import { routes } from '@/navigation/routes';
 import { useAppSelector } from '@/store/hooks';
 
 export function useSubscriptionStatus(): SubscriptionStatus {
-  return useAppSelector((state) => state.subscription);
+  return useAppSelector((state) => state.subscription.status);
 }
 
 export function useHasFeature(feature: PaidFeature): boolean {
-  return useAppSelector((state) => getUnlockedFeatures(state.subscription).includes(feature));
+  return useAppSelector((state) =>
+    getUnlockedFeatures(state.subscription.status).includes(feature),
+  );
 }
 
 /** Returns `requireFeature`, which opens the paywall and returns false for a locked feature. */

@@ -131,7 +131,7 @@ describe('reminders after a lapse', () => {
 
     await chooseReminder('At start');
 
-    expect(screen.getByText('Get reminded before reservations, and more')).toBeOnTheScreen();
+    expect(screen.getByText('Never miss a reservation, and more')).toBeOnTheScreen();
   });
 });
 

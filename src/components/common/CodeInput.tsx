@@ -1,7 +1,8 @@
 import { useImperativeHandle, useRef, type Ref } from 'react';
 import type { TextInputProps } from 'react-native';
-import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
+import { OtpInput, type OtpInputRef, type Theme } from 'react-native-otp-entry';
 
+import type { Colors } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
 import { COMPACT_FONT_SCALE_LIMIT, FONT_FAMILIES } from '@/theme/typography';
 
@@ -12,7 +13,7 @@ interface CodeInputProps {
   length: number;
   onChange?: (code: string) => void;
   onFilled: (code: string) => void;
-  /** Masks the digits, and leaves input to a keypad on the screen or a hardware keyboard. */
+  /** Shows dots for the digits, and leaves input to a keypad on the screen or a hardware keyboard. */
   isSecret?: boolean;
   isInvalid?: boolean;
   isDisabled?: boolean;
@@ -26,6 +27,36 @@ const SECRET_INPUT_PROPS: TextInputProps = {
   importantForAutofill: 'no',
   contextMenuHidden: true,
 };
+
+function buildBoxTheme(colors: Colors, isInvalid: boolean): Theme {
+  return {
+    containerStyle: { justifyContent: 'center', gap: 8 },
+    pinCodeContainerStyle: {
+      flexShrink: 1,
+      width: 52,
+      height: 58,
+      backgroundColor: colors.card,
+      borderColor: isInvalid ? colors.danger : colors.border,
+    },
+    focusedPinCodeContainerStyle: {
+      borderWidth: 2,
+      borderColor: isInvalid ? colors.danger : colors.accent,
+    },
+    disabledPinCodeContainerStyle: { backgroundColor: colors.inset },
+    pinCodeTextStyle: { fontFamily: FONT_FAMILIES.bold, fontSize: 24, color: colors.text },
+  };
+}
+
+function buildDotTheme(colors: Colors): Theme {
+  return {
+    containerStyle: { justifyContent: 'center', gap: 20, paddingVertical: 13 },
+    pinCodeContainerStyle: { width: 18, height: 18, borderWidth: 2, borderColor: colors.muted },
+    focusedPinCodeContainerStyle: { borderColor: colors.text },
+    filledPinCodeContainerStyle: { backgroundColor: colors.text, borderColor: colors.text },
+    disabledPinCodeContainerStyle: { opacity: 0.4 },
+    pinCodeTextStyle: { display: 'none' },
+  };
+}
 
 /** A row of boxes for a numeric code. It takes the focus when it mounts. */
 export function CodeInput({
@@ -61,26 +92,13 @@ export function CodeInput({
       secureTextEntry={isSecret}
       disabled={isDisabled}
       hideStick
-      focusColor={isInvalid ? colors.danger : colors.accent}
       textProps={{ maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT }}
       textInputProps={{
         'aria-label': label,
         onChangeText: handleChangeText,
         ...(isSecret && SECRET_INPUT_PROPS),
       }}
-      theme={{
-        containerStyle: { justifyContent: 'center', gap: 8 },
-        pinCodeContainerStyle: {
-          flexShrink: 1,
-          width: 52,
-          height: 58,
-          backgroundColor: colors.card,
-          borderColor: isInvalid ? colors.danger : colors.border,
-        },
-        focusedPinCodeContainerStyle: { borderWidth: 2 },
-        disabledPinCodeContainerStyle: { backgroundColor: colors.inset },
-        pinCodeTextStyle: { fontFamily: FONT_FAMILIES.bold, fontSize: 24, color: colors.text },
-      }}
+      theme={isSecret ? buildDotTheme(colors) : buildBoxTheme(colors, isInvalid)}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { PendingPhotoRecovery } from '@/components/photo/PendingPhotoRecovery';
 import { useNotificationTaps } from '@/hooks/useNotificationTaps';
 import { useReminderReconciliation } from '@/hooks/useReminderReconciliation';
 import { useSubscriptionRefresh } from '@/hooks/useSubscriptionRefresh';
@@ -7,5 +8,5 @@ export function AppEffects() {
   useSubscriptionRefresh();
   useReminderReconciliation();
   useNotificationTaps();
-  return null;
+  return <PendingPhotoRecovery />;
 }

@@ -18,6 +18,7 @@ import { storedPreferences } from '@/services/storedPreferences';
 import { readCachedStatus } from '@/services/subscription';
 import { createLockState } from '@/store/lockSlice';
 import { createStore, type AppStore } from '@/store/store';
+import { createBillingState } from '@/store/subscriptionSlice';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
 import { AppProviders } from './AppProviders';
@@ -37,7 +38,7 @@ async function startApp(adapters: Adapters): Promise<StartupResult> {
   try {
     await initializeInstallation(adapters);
     const lock = createLockState(await readPasscodeSettings(adapters));
-    const subscription = await readCachedStatus(adapters);
+    const subscription = createBillingState(await readCachedStatus(adapters));
     const context = await openAppContext(adapters, MIGRATIONS);
     // Opening the context completes an interrupted restore, which rewrites the preferences.
     const preferences = await readPreferences();

@@ -1,10 +1,11 @@
 import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { COMPACT_FONT_SCALE_LIMIT } from '@/theme/typography';
 
 const DIGIT_ROWS = [
@@ -12,10 +13,6 @@ const DIGIT_ROWS = [
   ['4', '5', '6'],
   ['7', '8', '9'],
 ];
-
-const MIN_KEY_HEIGHT = 48;
-const MAX_KEY_HEIGHT = 64;
-const KEY_TO_WINDOW_HEIGHT_RATIO = 0.08;
 
 export interface KeypadAction {
   icon: IconName;
@@ -55,8 +52,7 @@ function Key({ label, icon, isDisabled, onPress }: KeyProps) {
 }
 
 function KeyRow({ children }: { children: ReactNode }) {
-  const idealHeight = useWindowDimensions().height * KEY_TO_WINDOW_HEIGHT_RATIO;
-  const height = Math.min(Math.max(idealHeight, MIN_KEY_HEIGHT), MAX_KEY_HEIGHT);
+  const height = useIsShortWindow() ? 50 : 64;
   return (
     <View className="flex-row gap-2.5" style={{ height }}>
       {children}

@@ -1,6 +1,6 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useRef } from 'react';
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -12,12 +12,12 @@ import { CodeInput, type CodeInputHandle } from '@/components/common/CodeInput';
 import { Text } from '@/components/common/Text';
 import { PlusEmblem } from '@/components/plus/PlusEmblem';
 import { PASSCODE_LENGTH } from '@/domain/passcode';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import { Keypad, type KeypadAction } from './Keypad';
 
 const SHAKE_OFFSETS = [-10, 10, -6, 6, 0];
 const SHAKE_STEP_MS = 50;
-const MIN_WINDOW_HEIGHT_FOR_EMBLEM = 700;
 
 interface PasscodeEntryProps {
   prompt: string;
@@ -28,7 +28,7 @@ interface PasscodeEntryProps {
   onSubmit: (passcode: string) => Promise<boolean>;
 }
 
-/** The boxes and the keypad. It submits on the last digit, then clears itself. */
+/** The dots and the keypad. It submits on the last digit, then clears itself. */
 export function PasscodeEntry({
   prompt,
   errorText,
@@ -36,7 +36,7 @@ export function PasscodeEntry({
   keypadAction,
   onSubmit,
 }: PasscodeEntryProps) {
-  const hasEmblem = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_EMBLEM;
+  const hasEmblem = !useIsShortWindow();
   const inputRef = useRef<CodeInputHandle>(null);
   // Two keys can be pressed within one render.
   const digitsRef = useRef('');

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
 import { Screen } from '@/components/layout/Screen';
 import { PAID_FEATURES } from '@/domain/subscription';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { useSubscriptionStatus } from '@/hooks/useSubscription';
 import { goBack } from '@/navigation/goBack';
@@ -23,6 +24,7 @@ export function PaywallScreen() {
   const { top, bottom } = useSafeAreaInsets();
   const { feature } = useRouteParams({ feature: featureParam });
   const { isSubscriber } = useSubscriptionStatus();
+  const emblemSize = useIsShortWindow() ? 72 : 116;
   const offerLead = t(feature ? `plus.features.${feature}.lead` : 'plus.defaultLead');
 
   return (
@@ -32,7 +34,7 @@ export function PaywallScreen() {
       </View>
       <ScrollView contentContainerClassName="gap-5 px-4 pb-4">
         <View className="items-center gap-1">
-          <PlusEmblem icon={isSubscriber ? 'check-bold' : 'crown-outline'} size={116} />
+          <PlusEmblem icon={isSubscriber ? 'check-bold' : 'crown-outline'} size={emblemSize} />
           <Text role="heading" variant="title" className="pt-3 text-center">
             {t(isSubscriber ? 'plus.subscribed.title' : 'plus.name')}
           </Text>
@@ -41,6 +43,11 @@ export function PaywallScreen() {
           </Text>
         </View>
         <FeatureList firstFeature={feature} />
+        {!isSubscriber && (
+          <Text variant="secondary" color="muted" className="px-4 text-center">
+            {t('plus.alwaysFree')}
+          </Text>
+        )}
       </ScrollView>
       <View className="px-4 pt-2" style={{ paddingBottom: bottom + 12 }}>
         {isSubscriber ? (

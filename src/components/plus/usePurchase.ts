@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { getErrorCode } from '@/domain/errors';
 import { useAction } from '@/hooks/useAction';
 import type { StoreRequest } from '@/services/subscription';
-import { useAppDispatch } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { requestSubscription } from '@/store/subscriptionSlice';
 
 export type PurchaseProblem = 'cancelled' | 'nothingToRestore' | 'offline' | 'failed';
@@ -12,20 +12,19 @@ export type PurchaseProblem = 'cancelled' | 'nothingToRestore' | 'offline' | 'fa
 /** Success has no state of its own: it changes the subscription status. */
 export function usePurchase() {
   const dispatch = useAppDispatch();
-  const [pendingRequest, setPendingRequest] = useState<StoreRequest>();
+  const pendingRequest = useAppSelector((state) => state.subscription.pendingRequest);
   const [problem, setProblem] = useState<PurchaseProblem>();
 
   const { run: sendRequest } = useAction(async (request: StoreRequest) => {
+    // The request of a paywall that has since been closed can still be pending.
+    if (pendingRequest) return;
     setProblem(undefined);
-    setPendingRequest(request);
     try {
       const { isSubscriber } = await dispatch(requestSubscription(request)).unwrap();
       if (isSubscriber) void notificationAsync(NotificationFeedbackType.Success);
       else setProblem(request === 'purchase' ? 'cancelled' : 'nothingToRestore');
     } catch (error) {
       setProblem(getErrorCode(error) === 'offline' ? 'offline' : 'failed');
-    } finally {
-      setPendingRequest(undefined);
     }
   });
 

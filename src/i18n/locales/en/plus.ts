@@ -3,6 +3,7 @@ export const plus = {
   pill: 'Plus',
   summary: 'Reminders, passcode, backup, no ads',
   defaultLead: 'More peace of mind for your business',
+  alwaysFree: 'Customers, reservations, sales and export are always free.',
   learnMore: 'See Najimi Plus',
   subscribe: 'Subscribe',
   restore: 'Restore purchases',
@@ -17,7 +18,7 @@ export const plus = {
     reminders: {
       title: 'Reminders',
       description: 'Up to 2 days before each reservation',
-      lead: 'Get reminded before reservations, and more',
+      lead: 'Never miss a reservation, and more',
     },
     backup: {
       title: 'Backup and restore',

@@ -6,6 +6,7 @@ export const plus: Translation<typeof english> = {
   pill: 'Plus',
   summary: '通知・ロック・バックアップ・広告なし',
   defaultLead: 'お店の毎日を、もっと安心に',
+  alwaysFree: '顧客・予約・売上の管理と書き出しは、ずっと無料です。',
   learnMore: 'Najimi Plus を見る',
   subscribe: '登録する',
   restore: '購入を復元',
