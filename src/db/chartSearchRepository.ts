@@ -36,10 +36,16 @@ async function filterCustomerIds(database: Queryable, customerIds: string[], con
 }
 
 /** Returns the least frequent term among `sampleIds`, unless every term is common there. */
-async function findRareTerm(database: Queryable, sampleIds: string[], terms: string[]) {
+async function findRareTerm(
+  database: Queryable,
+  sampleIds: string[],
+  terms: string[],
+  signal?: AbortSignal,
+) {
   let rareTerm: string | undefined;
   let minMatchCount = MIN_COMMON_TERM_COUNT;
   for (const term of terms) {
+    throwIfAborted(signal);
     const matches = await filterCustomerIds(database, sampleIds, isInProfileOrChart(term));
     if (matches.length >= minMatchCount) continue;
     rareTerm = term;
@@ -50,6 +56,7 @@ async function findRareTerm(database: Queryable, sampleIds: string[], terms: str
 
 /** Returns the ids of all customers who have `term` in their profile or in a chart. */
 async function scanForTerm(database: Queryable, term: string, signal?: AbortSignal) {
+  throwIfAborted(signal);
   const profileRows = await database.values<[string]>(
     sql`select customer_id from ${customerSearch} where ${isInProfile(term)}`,
   );
@@ -75,7 +82,7 @@ async function listCandidateIds(database: Queryable, filter: CustomerFilter, sig
   if (sortedIds.length <= CUSTOMER_BATCH_SIZE) return sortedIds;
 
   const sampleIds = sortedIds.slice(0, CUSTOMER_BATCH_SIZE);
-  const rareTerm = await findRareTerm(database, sampleIds, filter.terms);
+  const rareTerm = await findRareTerm(database, sampleIds, filter.terms, signal);
   if (rareTerm === undefined) return sortedIds;
 
   const rareTermIds = await scanForTerm(database, rareTerm, signal);
