@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { CustomerSort } from '@/domain/customerSearch';
 import { parseSearchTerms } from '@/domain/search';
@@ -14,7 +14,7 @@ interface CustomerSearchOptions {
 
 /**
  * Lists customers page by page: name and reading matches, other profile matches, then chart matches.
- * `data` keeps the previous rows until the first page of a changed search arrives.
+ * `data` keeps the previous rows until a changed search has a row or has ended.
  */
 export function useCustomerSearch({ text, tagIds = [], sort = 'reading' }: CustomerSearchOptions) {
   const query = useSearchCustomersInfiniteQuery({ terms: parseSearchTerms(text), tagIds, sort });
@@ -27,8 +27,15 @@ export function useCustomerSearch({ text, tagIds = [], sort = 'reading' }: Custo
     if (isSearchingCharts && !isFetching && !error) void fetchNextPage();
   }, [isSearchingCharts, isFetching, error, fetchNextPage, pages]);
 
+  // Otherwise a list of chart matches would blink empty at every keystroke.
+  const pagedItems = usePagedItems(query);
+  const [shownItems, setShownItems] = useState(pagedItems.data);
+  const isAwaitingFirstRow = isSearchingCharts && pagedItems.data?.length === 0;
+  if (!isAwaitingFirstRow && shownItems !== pagedItems.data) setShownItems(pagedItems.data);
+
   return {
-    ...usePagedItems(query),
+    ...pagedItems,
+    data: shownItems,
     /** While true, an empty `data` does not yet mean that nobody matches. */
     isSearchingCharts,
   };

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { advanceTime, enterText, tap, waitUntilIdle } from '@tests/support/actions';
 import { suspendApp } from '@tests/support/appState';
@@ -100,7 +100,7 @@ describe('Customer search', () => {
       await new Promise((resolve) => setTimeout(resolve, STATEMENT_DURATION_MS));
     }
 
-    async function startSlowSearch() {
+    async function startSlowSearch(text = 'perm') {
       slowStatementCount = 0;
       await renderList(
         async ({ database }) => {
@@ -111,12 +111,10 @@ describe('Customer search', () => {
         },
         { sqlDriver: createObservedSqlDriver(delayChartSearch) },
       );
-      await enterText('Search customers', 'perm');
+      await enterText('Search customers', text);
     }
 
-    async function searchAgain(text) {
-      fireEvent.changeText(screen.getByLabelText('Search customers'), text);
-      await waitUntilIdle();
+    async function finishStatements() {
       await advanceTime(5 * STATEMENT_DURATION_MS);
       await waitUntilIdle();
     }
@@ -124,14 +122,25 @@ describe('Customer search', () => {
     it('shows the profile matches already', async () => {
       await startSlowSearch();
 
-      expect(screen.getByText('Abe Ken')).toBeOnTheScreen();
+      expect(screen.getByRole('button', { name: 'Abe Ken' })).toHaveTextContent(/Memo · Perm/);
       expect(screen.getByText('Searching charts…')).toBeOnTheScreen();
+    });
+
+    it('keeps the rows until a search without profile matches has its own', async () => {
+      await startSlowSearch('perm hana');
+
+      expect(screen.getByText('Abe Ken')).toBeOnTheScreen();
+      await finishStatements();
+
+      expect(screen.getByText('Sato Hana')).toBeOnTheScreen();
+      expect(screen.queryByText('Abe Ken')).not.toBeOnTheScreen();
     });
 
     it('never replaces the results of a newer search', async () => {
       await startSlowSearch();
 
-      await searchAgain('ito');
+      await enterText('Search customers', 'ito');
+      await finishStatements();
 
       expect(screen.getByText('Ito Yui')).toBeOnTheScreen();
       expect(screen.queryByText(/Abe Ken|Sato Hana/)).not.toBeOnTheScreen();
@@ -140,7 +149,8 @@ describe('Customer search', () => {
     it('runs no further statement once the text changes', async () => {
       await startSlowSearch();
 
-      await searchAgain('ito');
+      await enterText('Search customers', 'ito');
+      await finishStatements();
 
       expect(slowStatementCount).toBe(1);
     });

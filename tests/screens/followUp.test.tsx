@@ -34,7 +34,7 @@ describe('Follow-up', () => {
     await tap('Follow-up');
 
     expect(screen.getByRole('button', { name: 'Sato Hana' })).toHaveTextContent(
-      /1 week over.*Last visit Dec 10, 2026 · every 4 weeks/,
+      /1 week over.*Last visit Dec 10, 2026 Usual interval 4 weeks/,
     );
   });
 

@@ -84,8 +84,13 @@ defineScene('new customer', { url: '/customers' }, async ({ page, language, t, t
   await capture('follow-up-long-name');
 });
 
-defineScene('follow-up', { url: '/follow-up', shop: 'sample' }, async ({ t, tap, capture }) => {
-  await capture('follow-up');
-  await tap(t('followUp.tabs.birthdays'), 'radio');
-  await capture('follow-up-birthdays');
-});
+defineScene(
+  'follow-up',
+  { url: '/follow-up', shop: 'sample' },
+  async ({ page, t, tap, capture }) => {
+    await page.getByText(t('followUp.overdue.description')).waitFor();
+    await capture('follow-up');
+    await tap(t('followUp.tabs.birthdays'), 'radio');
+    await capture('follow-up-birthdays');
+  },
+);

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Notice } from '@/components/common/Notice';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import type { Customer } from '@/domain/customer';
-import { useGetCustomerOverviewQuery } from '@/store/api/customerApi';
+import type { CustomerOverview } from '@/domain/customerHistory';
 
 import { CustomerSummaryCard } from './CustomerSummaryCard';
 
@@ -12,13 +12,18 @@ export type CustomerTab = 'charts' | 'history' | 'profile';
 
 interface CustomerDetailHeaderProps {
   customer: Customer;
+  overview: CustomerOverview;
   tab: CustomerTab;
   onChangeTab: (tab: CustomerTab) => void;
 }
 
-export function CustomerDetailHeader({ customer, tab, onChangeTab }: CustomerDetailHeaderProps) {
+export function CustomerDetailHeader({
+  customer,
+  overview,
+  tab,
+  onChangeTab,
+}: CustomerDetailHeaderProps) {
   const { t } = useTranslation();
-  const { data: overview } = useGetCustomerOverviewQuery(customer.id);
 
   function buildOption(value: CustomerTab, recordCount?: number) {
     const name = t(`customer.detail.tabs.${value}`);
@@ -27,7 +32,7 @@ export function CustomerDetailHeader({ customer, tab, onChangeTab }: CustomerDet
 
   return (
     <View className="gap-3 pb-3">
-      <CustomerSummaryCard customer={customer} nextReservation={overview?.nextReservation} />
+      <CustomerSummaryCard customer={customer} nextReservation={overview.nextReservation} />
       {customer.alertNote !== null && (
         <Notice tone="danger" icon="alert-circle-outline" message={customer.alertNote} />
       )}
@@ -35,8 +40,8 @@ export function CustomerDetailHeader({ customer, tab, onChangeTab }: CustomerDet
         <SegmentedControl
           label={t('customer.detail.tabsLabel')}
           options={[
-            buildOption('charts', overview?.chartCount),
-            buildOption('history', overview?.historyCount),
+            buildOption('charts', overview.chartCount),
+            buildOption('history', overview.historyCount),
             buildOption('profile'),
           ]}
           value={tab}

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
@@ -8,22 +9,30 @@ import { NotFoundScreen } from '@/components/layout/NotFoundScreen';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/layout/Screen';
 import { textParam, useRouteParams } from '@/hooks/useRouteParams';
 import { routes } from '@/navigation/routes';
-import { useGetCustomerQuery } from '@/store/api/customerApi';
+import { useGetCustomerOverviewQuery, useGetCustomerQuery } from '@/store/api/customerApi';
 
 import { CustomerRecordList } from './CustomerRecordList';
+
+/** The scroll offset at which the name in the summary card passes under the header. */
+const NAME_SCROLL_OFFSET = 80;
 
 function CustomerDetail({ customerId }: { customerId: string }) {
   const { t } = useTranslation();
   const customerQuery = useGetCustomerQuery(customerId);
+  const overviewQuery = useGetCustomerOverviewQuery(customerId);
+  const [isNameHidden, setIsNameHidden] = useState(false);
   const customer = customerQuery.data;
+  const overview = overviewQuery.data;
 
   if (customer === null || customer?.deleted) return <NotFoundScreen />;
-  if (customer === undefined || customerQuery.error) {
+  // The overview changes the card's height, so nothing renders without it.
+  if (!customer || !overview || customerQuery.error || overviewQuery.error) {
+    const { error, refetch } = customerQuery.error ? customerQuery : overviewQuery;
     return (
       <Screen>
         <StackHeader />
         <ScreenScrollView>
-          <QueryState query={customerQuery}>{() => null}</QueryState>
+          <QueryState query={{ error, refetch }}>{() => null}</QueryState>
         </ScreenScrollView>
       </Screen>
     );
@@ -31,6 +40,7 @@ function CustomerDetail({ customerId }: { customerId: string }) {
   return (
     <Screen>
       <StackHeader
+        title={isNameHidden ? customer.name : undefined}
         actions={
           <Button
             variant="text"
@@ -39,7 +49,11 @@ function CustomerDetail({ customerId }: { customerId: string }) {
           />
         }
       />
-      <CustomerRecordList customer={customer} />
+      <CustomerRecordList
+        customer={customer}
+        overview={overview}
+        onScroll={(offset) => setIsNameHidden(offset > NAME_SCROLL_OFFSET)}
+      />
       <ScreenFooter>
         <Button
           variant="secondary"

@@ -55,7 +55,7 @@ function SearchableCustomerList() {
         scrollResetKey={[text, sort, ...tagIds].join()}
         header={hasFollowUpRow ? <FollowUpRow /> : null}
         footer={isSearchingCharts ? <ChartSearchProgress /> : null}
-        emptyState={isSearchingCharts ? null : <NoResultsState text={text} tagFilter={tagFilter} />}
+        emptyState={<NoResultsState text={text} tagFilter={tagFilter} />}
         renderItem={({ item, index }) => (
           <ListCardSegment isFirst={index === 0} isLast={index === rowCount - 1}>
             <CustomerRow customer={item} allTags={allTags} today={today} />

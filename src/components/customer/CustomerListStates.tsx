@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -9,6 +10,9 @@ import { routes } from '@/navigation/routes';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import type { TagFilter } from './useTagFilter';
+
+/** Most chart searches end sooner, and an indicator would only flicker. */
+const PROGRESS_DELAY_MS = 250;
 
 export function NoCustomersState() {
   const { t } = useTranslation();
@@ -35,6 +39,8 @@ export function NoCustomersState() {
 export function NoResultsState({ text, tagFilter }: { text: string; tagFilter: TagFilter }) {
   const { t } = useTranslation();
   const hasTagFilter = tagFilter.tagIds.length > 0;
+  // Text with digits or an at sign is a phone number or an address, not a name.
+  const name = /[\d@]/.test(text.normalize('NFKC')) ? undefined : text.trim();
   // Compact, so that the action stays above the keyboard.
   return (
     <EmptyState
@@ -53,7 +59,7 @@ export function NoResultsState({ text, tagFilter }: { text: string; tagFilter: T
         <Button
           variant="secondary"
           label={t('customer.noResults.add')}
-          onPress={() => router.push(routes.editCustomer({ name: text.trim() }))}
+          onPress={() => router.push(routes.editCustomer({ name }))}
         />
       )}
     </EmptyState>
@@ -64,11 +70,13 @@ export function ChartSearchProgress() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <View className="flex-row items-center justify-center gap-2 py-4">
-      <ActivityIndicator aria-hidden size="small" color={colors.muted} />
-      <Text variant="secondary" color="muted">
-        {t('customer.search.searchingCharts')}
-      </Text>
-    </View>
+    <Animated.View entering={FadeIn.delay(PROGRESS_DELAY_MS)}>
+      <View className="flex-row items-center justify-center gap-2 py-4">
+        <ActivityIndicator aria-hidden size="small" color={colors.muted} />
+        <Text variant="secondary" color="muted">
+          {t('customer.search.searchingCharts')}
+        </Text>
+      </View>
+    </Animated.View>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,9 +7,9 @@ import { Card, ListCardSegment } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import type { Chart } from '@/domain/chart';
 import type { Customer } from '@/domain/customer';
-import type { HistoryEntry } from '@/domain/customerHistory';
+import type { CustomerOverview, HistoryEntry } from '@/domain/customerHistory';
 import { usePagedItems } from '@/hooks/usePagedItems';
-import { useListChartsInfiniteQuery } from '@/store/api/chartApi';
+import { useListCustomerChartsInfiniteQuery } from '@/store/api/chartApi';
 import { useListCustomerHistoryInfiniteQuery } from '@/store/api/customerApi';
 
 import { CustomerDetailHeader, type CustomerTab } from './CustomerDetailHeader';
@@ -18,18 +18,6 @@ import { HistoryRow } from './HistoryRow';
 import { PagedList } from './PagedList';
 
 type CustomerRecord = Chart | HistoryEntry;
-
-function useChartItems(customerId: string) {
-  const query = useListChartsInfiniteQuery({ customerId });
-  const pages = query.data?.pages;
-  const data = useMemo(() => pages?.flat(), [pages]);
-
-  function fetchNextPage() {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
-
-  return { data, error: query.error, refetch: query.refetch, fetchNextPage };
-}
 
 function NoRecordsCard({ tab }: { tab: 'charts' | 'history' }) {
   const { t } = useTranslation();
@@ -46,10 +34,16 @@ function NoRecordsCard({ tab }: { tab: 'charts' | 'history' }) {
   );
 }
 
+interface CustomerRecordListProps {
+  customer: Customer;
+  overview: CustomerOverview;
+  onScroll: (offset: number) => void;
+}
+
 /** One list serves every tab, so that the header and the scroll position survive a switch. */
-export function CustomerRecordList({ customer }: { customer: Customer }) {
+export function CustomerRecordList({ customer, overview, onScroll }: CustomerRecordListProps) {
   const [tab, setTab] = useState<CustomerTab>('charts');
-  const charts = useChartItems(customer.id);
+  const charts = usePagedItems(useListCustomerChartsInfiniteQuery(customer.id));
   const history = usePagedItems(useListCustomerHistoryInfiniteQuery(customer.id));
   const queries = { charts, history, profile: undefined };
 
@@ -68,11 +62,19 @@ export function CustomerRecordList({ customer }: { customer: Customer }) {
   return (
     <PagedList<CustomerRecord>
       query={queries[tab]}
-      header={<CustomerDetailHeader customer={customer} tab={tab} onChangeTab={setTab} />}
+      header={
+        <CustomerDetailHeader
+          customer={customer}
+          overview={overview}
+          tab={tab}
+          onChangeTab={setTab}
+        />
+      }
       emptyState={
         tab === 'profile' ? <CustomerProfile customer={customer} /> : <NoRecordsCard tab={tab} />
       }
       getItemType={(item) => ('kind' in item ? 'history' : 'chart')}
+      onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
       renderItem={renderRecord}
     />
   );

@@ -35,6 +35,13 @@ export const CustomerRow = memo(function CustomerRow({
     return lastVisitDate === today ? t('common.today') : formatShortDate(lastVisitDate);
   }
 
+  const subtitle = nameReading ?? phone;
+  const lastVisit = (
+    <Text variant="secondary" color="muted">
+      {describeLastVisit()}
+    </Text>
+  );
+
   return (
     <Pressable
       role="button"
@@ -56,19 +63,17 @@ export const CustomerRow = memo(function CustomerRow({
             <Text variant="caption" color="muted">{`+${otherTags.length}`}</Text>
           )}
         </View>
-        {match ? (
-          <SearchMatchText match={match} />
-        ) : (
+        {match && <SearchMatchText match={match} />}
+        {!match && subtitle !== null && (
           <View className="flex-row gap-2">
             <Text variant="secondary" color="muted" numberOfLines={1} className="flex-1">
-              {nameReading ?? phone}
+              {subtitle}
             </Text>
-            <Text variant="secondary" color="muted">
-              {describeLastVisit()}
-            </Text>
+            {lastVisit}
           </View>
         )}
       </View>
+      {!match && subtitle === null && lastVisit}
     </Pressable>
   );
 });

@@ -48,7 +48,7 @@ function CustomerStatRow({ customerId }: { customerId: string }) {
 
 interface CustomerSummaryCardProps {
   customer: Customer;
-  nextReservation: CustomerOverview['nextReservation'] | undefined;
+  nextReservation: CustomerOverview['nextReservation'];
 }
 
 export function CustomerSummaryCard({ customer, nextReservation }: CustomerSummaryCardProps) {

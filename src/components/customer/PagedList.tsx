@@ -7,9 +7,12 @@ import type { PagedItems } from '@/hooks/usePagedItems';
 
 const NO_ITEMS: never[] = [];
 
-interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'renderItem' | 'getItemType'> {
+interface PagedListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'renderItem' | 'getItemType' | 'onScroll'
+> {
   /** Without a query the list shows `emptyState`. */
-  query: Omit<PagedItems<Item>, 'hasNextPage'> | undefined;
+  query: PagedItems<Item> | undefined;
   header?: ReactElement | null;
   footer?: ReactElement | null;
   emptyState: ReactElement | null;

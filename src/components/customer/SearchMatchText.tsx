@@ -13,7 +13,9 @@ export function SearchMatchText({ match }: { match: SearchMatch }) {
   const { data: customItems } = useListCustomItemsQuery(undefined, {
     skip: match.source !== 'customItem',
   });
-  const { before, matched, after } = buildSearchExcerpt(match.text, match.term);
+  // A birthday without a year is stored with a leading "--".
+  const text = match.source === 'birthday' ? match.text.replace('--', '') : match.text;
+  const { before, matched, after } = buildSearchExcerpt(text, match.term);
 
   function getSourceLabel(): string | undefined {
     switch (match.source) {

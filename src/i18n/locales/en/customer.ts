@@ -110,7 +110,7 @@ export const customer = {
   deleteDialog: {
     title: 'Delete “{{name}}”?',
     message:
-      'This permanently erases their profile, {{records}}. Past reservations and sales remain as “Deleted customer”.',
+      'This permanently erases their profile and records ({{records}}). Past reservations and sales remain as “Deleted customer”.',
     profileOnlyMessage:
       'This permanently erases their profile. Past reservations and sales remain as “Deleted customer”.',
     charts_one: '{{count}} chart',

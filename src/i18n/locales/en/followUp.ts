@@ -5,7 +5,7 @@ export const followUp = {
   tabs: { overdue: 'Due back', birthdays: 'Birthdays' },
   overdue: {
     description: 'Past their usual interval, with nothing booked.',
-    pattern: 'Last visit {{date}} · every {{interval}}',
+    pattern: 'Last visit {{date}}\nUsual interval {{interval}}',
     badge: '{{duration}} over',
     emptyTitle: 'No one is overdue',
     emptyMessage:

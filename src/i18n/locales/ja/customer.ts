@@ -109,7 +109,7 @@ export const customer: Translation<typeof english> = {
   deleteDialog: {
     title: '「{{name}}」を削除しますか？',
     message:
-      'プロフィールと、{{records}}が消去され、元に戻せません。過去の予約と売上は「削除済みの顧客」として残ります。',
+      'プロフィールと記録（{{records}}）が消去され、元に戻せません。過去の予約と売上は「削除済みの顧客」として残ります。',
     profileOnlyMessage:
       'プロフィールが消去され、元に戻せません。過去の予約と売上は「削除済みの顧客」として残ります。',
     charts_other: 'カルテ{{count}}件',

@@ -8,7 +8,7 @@ export const followUp: Translation<typeof english> = {
   tabs: { overdue: 'ご無沙汰', birthdays: '今月の誕生日' },
   overdue: {
     description: 'いつもの来店周期を過ぎていて、次の予約がないお客様です。',
-    pattern: '前回 {{date}}・周期 {{interval}}',
+    pattern: '最終来店 {{date}}\n来店周期 {{interval}}',
     badge: '{{duration}}超過',
     emptyTitle: 'ご無沙汰のお客様はいません',
     emptyMessage:
