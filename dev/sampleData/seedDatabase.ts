@@ -11,6 +11,7 @@ import { parseLocalDate, shiftDateByDays, toLocalDate } from '@/domain/date';
 import type { Language } from '@/domain/preferences';
 import { buildChartSearchRow } from '@/domain/searchText';
 
+import { addWeeklyDayOff } from './addWeeklyDayOff';
 import { buildCustomer, buildCustomItems, buildProducts, buildTags } from './buildCatalog';
 import { addWorkingDay, createHistoryRows, type HistoryRows } from './buildWorkingDay';
 import { createRandom, type Random } from './random';
@@ -65,14 +66,23 @@ export async function seedDatabase(database: Database, options: SeedOptions): Pr
     (_, index) => index - pastDayCount,
   );
 
+  const getDate = (dayOffset: number) => shiftDateByDays(toLocalDate(now), dayOffset);
+  // The shop is always open today, so that the first screen has reservations.
+  const isClosed = (dayOffset: number) =>
+    dayOffset !== 0 && parseLocalDate(getDate(dayOffset)).getDay() === CLOSED_WEEKDAY;
+
   function addDay(rows: HistoryRows, dayOffset: number) {
-    const date = shiftDateByDays(toLocalDate(now), dayOffset);
-    if (dayOffset !== 0 && parseLocalDate(date).getDay() === CLOSED_WEEKDAY) return;
+    if (isClosed(dayOffset)) return;
     const bookedRatio = Math.min(1, 1 - dayOffset / FUTURE_DAY_COUNT);
     const variation = dayOffset === 0 ? 0 : random.nextInteger(-2, 2);
     const visitCount = Math.round((visitsPerDay + variation) * bookedRatio);
     const progress = (dayOffset + pastDayCount) / dayOffsets.length;
-    addWorkingDay(rows, shop, date, pickCustomerIds(random, customerIds, progress, visitCount));
+    addWorkingDay(
+      rows,
+      shop,
+      getDate(dayOffset),
+      pickCustomerIds(random, customerIds, progress, visitCount),
+    );
   }
 
   await database.transaction(async (transaction) => {
@@ -85,6 +95,7 @@ export async function seedDatabase(database: Database, options: SeedOptions): Pr
       for (const dayOffset of batch) addDay(rows, dayOffset);
       await insertHistoryRows(transaction, rows);
     }
+    await addWeeklyDayOff(transaction, shop, dayOffsets.filter(isClosed).map(getDate));
     await recomputeLastVisitDates(transaction, customerIds);
   });
 }

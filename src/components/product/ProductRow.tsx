@@ -7,7 +7,7 @@ import type { Product } from '@/domain/product';
 
 interface ProductRowProps {
   product: Product;
-  onPress: () => void;
+  onPress?: () => void;
   hasChevron?: boolean;
 }
 
