@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 import { getDayOfMonth, getDayType } from '@/domain/calendar';
@@ -12,6 +11,7 @@ import { COMPACT_FONT_SCALE_LIMIT } from '@/theme/typography';
 
 import { DayBadge } from './DayBadge';
 import { DAY_COLORS } from './dayColors';
+import { TapTarget } from './TapTarget';
 import { useScheduleText } from './useScheduleText';
 
 const MAX_ROKUYO_FONT_SIZE = 9.5;
@@ -53,7 +53,7 @@ export const DayCell = memo(function DayCell({
   ]);
 
   return (
-    <Pressable
+    <TapTarget
       role="button"
       aria-label={label}
       accessibilityState={{ selected: isSelected }}
@@ -87,6 +87,6 @@ export const DayCell = memo(function DayCell({
         </Text>
       )}
       {summary && <DayBadge {...summary} isPast={date < today} />}
-    </Pressable>
+    </TapTarget>
   );
 });

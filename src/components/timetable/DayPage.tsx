@@ -1,9 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { openEntry } from '@/components/calendar/openEntry';
+import { TapTarget } from '@/components/calendar/TapTarget';
 import { useScheduleText } from '@/components/calendar/useScheduleText';
 import { Pill } from '@/components/common/Pill';
 import { QueryState } from '@/components/common/QueryState';
@@ -26,7 +27,7 @@ function AllDayBar({ date, entries }: { date: LocalDate; entries: ScheduleEntry[
     <View className="items-start gap-1.5 border-b border-border px-4 py-2">
       {holidayText && <Pill tone="danger" icon="flag-variant" label={holidayText} />}
       {entries.map((entry) => (
-        <Pressable
+        <TapTarget
           key={entry.id}
           role="button"
           aria-label={describeEntry(entry)}
@@ -39,7 +40,7 @@ function AllDayBar({ date, entries }: { date: LocalDate; entries: ScheduleEntry[
           <Text variant="secondary" color="purple">
             {t('calendar.allDay')}
           </Text>
-        </Pressable>
+        </TapTarget>
       ))}
     </View>
   );

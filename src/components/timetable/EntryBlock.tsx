@@ -1,7 +1,8 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { openEntry } from '@/components/calendar/openEntry';
+import { TapTarget } from '@/components/calendar/TapTarget';
 import { useScheduleText } from '@/components/calendar/useScheduleText';
 import type { ScheduleEntry } from '@/domain/schedule';
 import type { MinuteOfDay } from '@/domain/time';
@@ -48,14 +49,14 @@ export function EntryBlock({ block, axisStart, isDragged, dragHandlers }: EntryB
           opacity: isDragged ? 0.35 : 1,
         }}
       >
-        <Pressable
+        <TapTarget
           role="button"
           aria-label={describeEntry(entry)}
           onPress={() => openEntry(entry)}
           className="flex-1 active:opacity-70"
         >
           <BlockCard entry={entry} height={height} isFullWidth={columnCount === 1} />
-        </Pressable>
+        </TapTarget>
       </View>
     </GestureDetector>
   );

@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
+import { TapTarget } from '@/components/calendar/TapTarget';
 import { Text } from '@/components/common/Text';
 import { formatTime, MINUTES_PER_DAY, MINUTES_PER_HOUR, type MinuteOfDay } from '@/domain/time';
 import { COMPACT_FONT_SCALE_LIMIT } from '@/theme/typography';
@@ -57,7 +58,7 @@ export const HourAxis = memo(function HourAxis({ axisStart, onHourPress }: HourA
   return (
     <View className="-mt-2" style={{ width: AXIS_WIDTH }}>
       {listHourStarts(axisStart).map((minute) => (
-        <Pressable
+        <TapTarget
           key={minute}
           role="button"
           aria-label={t('timetable.addAt', { time: formatTime(minute) })}
@@ -66,7 +67,7 @@ export const HourAxis = memo(function HourAxis({ axisStart, onHourPress }: HourA
           style={{ height: HOUR_HEIGHT }}
         >
           <HourLabel minute={minute} />
-        </Pressable>
+        </TapTarget>
       ))}
       <HourLabel minute={MINUTES_PER_DAY} />
     </View>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { MAX_TAP_DISTANCE } from '@/components/calendar/TapTarget';
 import { Text } from '@/components/common/Text';
 import { formatTime, type MinuteOfDay } from '@/domain/time';
 import { getSlotStart } from '@/domain/timetable';
@@ -10,7 +11,6 @@ import { COMPACT_FONT_SCALE_LIMIT } from '@/theme/typography';
 import { SLOT_HEIGHT, toHeight, toMinuteCount, TRAILING_WIDTH } from './geometry';
 import { HourLines } from './HourGrid';
 
-const MAX_TAP_DISTANCE = 10;
 const MAX_TAP_DURATION_MS = 5000;
 
 interface SlotSurfaceProps {

@@ -1,6 +1,7 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { DAY_COLORS } from '@/components/calendar/dayColors';
+import { TapTarget } from '@/components/calendar/TapTarget';
 import { Text } from '@/components/common/Text';
 import { getDayOfMonth, getDayType, listWeekDates } from '@/domain/calendar';
 import type { LocalDate } from '@/domain/date';
@@ -22,7 +23,7 @@ export function WeekStrip({ selectedDate, onSelect }: WeekStripProps) {
       {listWeekDates(selectedDate).map((date) => {
         const isSelected = date === selectedDate;
         return (
-          <Pressable
+          <TapTarget
             key={date}
             role="tab"
             aria-selected={isSelected}
@@ -48,7 +49,7 @@ export function WeekStrip({ selectedDate, onSelect }: WeekStripProps) {
                 {getDayOfMonth(date)}
               </Text>
             </View>
-          </Pressable>
+          </TapTarget>
         );
       })}
     </View>
