@@ -2,7 +2,7 @@ import { and, between, count, desc, eq, inArray, lt, ne, sql, type SQL } from 'd
 
 import { groupBy } from '@/domain/collections';
 import { getMonthRange, type LocalDate, type YearMonth } from '@/domain/date';
-import { PAGE_SIZE } from '@/domain/page';
+import { buildPage, PAGE_QUERY_LIMIT, type Page } from '@/domain/page';
 import {
   isAllDay,
   type MonthSummary,
@@ -16,8 +16,6 @@ import { customers } from './schema/customers';
 import { products } from './schema/products';
 import { blockedTimes, reservationItems, reservations } from './schema/reservations';
 import { sales } from './schema/sales';
-
-export type OpenReservationCursor = Pick<ScheduledReservation, 'date' | 'start' | 'id'>;
 
 // Earlier bookings count, so that only the first of a new customer's repeats is marked.
 const IS_FIRST_VISIT = sql`
@@ -146,18 +144,15 @@ export async function countOpenReservations(
   return row?.count ?? 0;
 }
 
-/** Returns the page that follows `cursor`, newest first. */
+/** Returns the page at `offset`, newest first. */
 export async function listOpenReservations(
   database: Queryable,
   today: LocalDate,
-  cursor: OpenReservationCursor | null,
-): Promise<ScheduledReservation[]> {
-  const { date, start, id } = reservations;
-  const followsCursor = cursor
-    ? sql`(${date}, ${start}, ${id}) < (${cursor.date}, ${cursor.start}, ${cursor.id})`
-    : undefined;
-  const rows = await selectReservationRows(database, and(isOpen(today), followsCursor))
-    .orderBy(desc(date), desc(start), desc(id))
-    .limit(PAGE_SIZE);
-  return attachProducts(database, rows);
+  offset: number,
+): Promise<Page<ScheduledReservation>> {
+  const rows = await selectReservationRows(database, isOpen(today))
+    .orderBy(desc(reservations.date), desc(reservations.start), reservations.id)
+    .limit(PAGE_QUERY_LIMIT)
+    .offset(offset);
+  return buildPage(await attachProducts(database, rows), offset);
 }

@@ -3,14 +3,14 @@ import {
   getMonthSummary,
   listDayEntries,
   listOpenReservations,
-  type OpenReservationCursor,
 } from '@/db/scheduleRepository';
 import type { LocalDate, YearMonth } from '@/domain/date';
-import { PAGE_SIZE } from '@/domain/page';
+import type { Page } from '@/domain/page';
 import type { MonthSummary, ScheduledReservation, ScheduleEntry } from '@/domain/schedule';
 import { setUnsoldStatus, type UnsoldStatusChange } from '@/services/openReservations';
 
 import { baseApi, createQueryFn } from './baseApi';
+import { OFFSET_PAGE_OPTIONS } from './pageOptions';
 
 const RESERVATION_TAGS = ['Reservation', 'Customer', 'Product', 'Sale'] as const;
 
@@ -28,15 +28,8 @@ const scheduleApi = baseApi.injectEndpoints({
       queryFn: createQueryFn(({ database }, today) => countOpenReservations(database, today)),
       providesTags: ['Reservation'],
     }),
-    listOpenReservations: build.infiniteQuery<
-      ScheduledReservation[],
-      LocalDate,
-      OpenReservationCursor | null
-    >({
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: (lastPage) => lastPage[PAGE_SIZE - 1],
-      },
+    listOpenReservations: build.infiniteQuery<Page<ScheduledReservation>, LocalDate, number>({
+      infiniteQueryOptions: OFFSET_PAGE_OPTIONS,
       queryFn: createQueryFn(({ database }, { queryArg: today, pageParam }) =>
         listOpenReservations(database, today, pageParam),
       ),
