@@ -15,4 +15,9 @@ export default defineConfig([
     },
     rules: { '@typescript-eslint/no-non-null-assertion': 'error' },
   },
+  {
+    files: ['tests/**'],
+    // Vitest reads a fixture's dependencies from its destructuring pattern, even an empty one.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
 ]);

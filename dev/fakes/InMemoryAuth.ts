@@ -14,7 +14,9 @@ import {
 const CODE_LIFETIME_MS = 10 * 60_000;
 const MAX_CODE_ATTEMPTS = 5;
 
-const codeRequestSchema = z.object({ email: z.string().trim().toLowerCase().pipe(z.email()) });
+const codeRequestSchema = z.object({
+  email: z.string().trim().toLowerCase().max(254).pipe(z.email()),
+});
 const verifyRequestSchema = codeRequestSchema.extend({ code: z.string().regex(/^[0-9]{6}$/) });
 
 function getToken(request: InMemoryRequest): string {

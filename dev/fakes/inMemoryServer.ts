@@ -27,9 +27,13 @@ type Interceptor = (
   respond: () => InMemoryResponse,
 ) => InMemoryResponse | Promise<InMemoryResponse>;
 
+const textSchema = z
+  .string()
+  .trim()
+  .refine((text) => !text.includes('\0'));
 const featureRequestSchema = z.object({
-  message: z.string().trim().min(1).max(2000),
-  contact: z.string().trim().max(254).optional(),
+  message: textSchema.min(1).max(2000),
+  contact: textSchema.max(254).optional(),
 });
 
 /**

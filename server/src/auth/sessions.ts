@@ -14,7 +14,10 @@ import { findActiveSession, insertSession } from './sessionRepository.js';
 const TOKEN_BYTES = 32;
 
 /** Issues a token for `email`, creating the account on its first sign-in. */
-export function createSession(context: ServerContext, email: string): Promise<Session> {
+export function createSession(
+  context: Pick<ServerContext, 'config' | 'database'>,
+  email: string,
+): Promise<Session> {
   const token = randomBytes(TOKEN_BYTES).toString('base64url');
   const expiresAt = new Date(Date.now() + context.config.TOKEN_LIFETIME_DAYS * DAY_MS);
   return runInTransaction(context.database, async (transaction) => {
