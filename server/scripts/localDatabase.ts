@@ -78,7 +78,7 @@ export async function prepareDevelopmentDatabase(): Promise<{ url: string }> {
 export async function createTemporaryDatabase({ isMigrated = true } = {}) {
   const name = `najimi_temporary_${randomBytes(8).toString('hex')}`;
   const url = replaceDatabaseName(getDatabaseUrl(), name);
-  const drop = () => queryServer(`drop database ${name} with (force)`);
+  const drop = () => queryServer(`drop database ${name}`);
   await queryServer(`create database ${name}`);
   try {
     if (isMigrated) await migrateDatabase(url);

@@ -35,6 +35,21 @@ describe('two instances on one database', () => {
     expect(response.status).toBe(201);
   });
 
+  it('charge each of many concurrent uploads once', async ({
+    owner,
+    startInstance,
+    connection,
+  }) => {
+    const clients = [owner, createBearerClient((await startInstance()).url, owner.token)];
+
+    await runConcurrently(90, (index) =>
+      clients[index % 2].uploadBlob(buildBlob(Buffer.alloc(10, Math.floor(index / 2)))).expect(204),
+    );
+
+    const { rows } = await connection.query('select used_bytes::int from users');
+    expect(rows).toEqual([{ used_bytes: 450 }]);
+  });
+
   it('share the 5 attempts of a code', async ({ server, startInstance }) => {
     const clients = [server.client, (await startInstance()).client];
     const wrongCode = getWrongCode(await obtainCode(server));

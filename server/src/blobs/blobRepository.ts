@@ -1,17 +1,19 @@
-import { and, eq, inArray, isNotNull, lte, ne, notExists, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, lte, ne, notExists, sql } from 'drizzle-orm';
 
 import { type Database, isAnyOf, type Transaction } from '../db/database.js';
 import { blobs, snapshotBlobs } from '../db/schema.js';
 
-function matchHashes(userId: string, hashes: string[]): SQL | undefined {
-  return and(eq(blobs.userId, userId), isAnyOf(blobs.sha256, hashes));
+export interface NewBlob {
+  userId: string;
+  sha256: string;
+  content: Buffer;
 }
 
 export function findBlobs(transaction: Transaction, userId: string, hashes: string[]) {
   return transaction
     .select({ id: blobs.id, sha256: blobs.sha256, sizeBytes: blobs.sizeBytes })
     .from(blobs)
-    .where(matchHashes(userId, hashes));
+    .where(and(eq(blobs.userId, userId), isAnyOf(blobs.sha256, hashes)));
 }
 
 export async function findBlobContent(
@@ -26,13 +28,29 @@ export async function findBlobContent(
   return blob?.content;
 }
 
-export async function insertBlob(
-  transaction: Transaction,
-  blob: { userId: string; sha256: string; content: Buffer },
-): Promise<void> {
-  await transaction
-    .insert(blobs)
-    .values({ ...blob, sizeBytes: blob.content.length, unreferencedSince: new Date() });
+/**
+ * Locks the user, inserts the blob and charges it to the quota in one round trip. Returns false,
+ * and changes nothing, if the blob exists, the user does not, or `limitBytes` would be exceeded.
+ */
+export async function insertBlobWithinQuota(
+  database: Database | Transaction,
+  { userId, sha256, content }: NewBlob,
+  limitBytes: number,
+): Promise<boolean> {
+  const { rowCount } = await database.execute(sql`
+    with locked_user as (
+      select id from users
+      where id = ${userId} and used_bytes + ${content.length} <= ${limitBytes}
+      for update
+    ), inserted_blob as (
+      insert into blobs (user_id, sha256, size_bytes, content, unreferenced_since)
+      select id, ${sha256}, ${content.length}, ${content}, ${new Date()} from locked_user
+      on conflict (user_id, sha256) do nothing
+      returning user_id, size_bytes
+    )
+    update users set used_bytes = used_bytes + size_bytes
+    from inserted_blob where users.id = user_id`);
+  return rowCount === 1;
 }
 
 /** Restarts the grace period of those blobs in `blobIds` that no snapshot references. */

@@ -7,17 +7,32 @@ import {
 } from '../http/routeDescription.js';
 
 const MAX_HASHES_PER_LOOKUP = 10_000;
+const SHA256_PATTERN = /^[0-9a-f]{64}$/;
+const SHA256_FORMAT = '64 lowercase hexadecimal digits';
 
-const sha256Schema = z
-  .string()
-  .regex(/^[0-9a-f]{64}$/, 'Expected a SHA-256 digest as 64 lowercase hexadecimal digits');
+// z.array reports every invalid element, which takes seconds for the millions that fit in a body.
+export const hashListSchema = z
+  .custom<string[]>(
+    (value) =>
+      Array.isArray(value) &&
+      value.every((hash) => typeof hash === 'string' && SHA256_PATTERN.test(hash)),
+    `Expected an array of SHA-256 digests, each of ${SHA256_FORMAT}`,
+  )
+  .meta({ type: 'array', items: { type: 'string', pattern: SHA256_PATTERN.source } });
 
-export const hashListSchema = z.array(sha256Schema);
-
-export const blobParamsSchema = z.object({ sha256: sha256Schema });
+export const blobParamsSchema = z.object({
+  sha256: z.string().regex(SHA256_PATTERN, `Expected ${SHA256_FORMAT}`),
+});
 
 export const missingBlobsRequestSchema = z
-  .object({ hashes: hashListSchema.max(MAX_HASHES_PER_LOOKUP) })
+  .object({
+    hashes: hashListSchema
+      .refine(
+        (hashes) => hashes.length <= MAX_HASHES_PER_LOOKUP,
+        `Expected at most ${MAX_HASHES_PER_LOOKUP} hashes`,
+      )
+      .meta({ maxItems: MAX_HASHES_PER_LOOKUP }),
+  })
   .meta({ id: 'MissingBlobsRequest' });
 
 const missingBlobsSchema = z.object({ missingHashes: hashListSchema }).meta({ id: 'MissingBlobs' });

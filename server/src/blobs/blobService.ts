@@ -3,13 +3,14 @@ import { ApiError } from '../http/apiError.js';
 import type { ServerContext } from '../serverContext.js';
 import { computeSha256 } from '../sha256.js';
 import { DAY_MS } from '../time.js';
-import { assertWithinQuota } from '../users/quota.js';
+import { createQuotaError } from '../users/quota.js';
 import { addUsedBytes, lockUser, runWithUserLock } from '../users/userRepository.js';
 import {
   deleteExpiredBlobs,
   findBlobs,
-  insertBlob,
+  insertBlobWithinQuota,
   listUserIdsWithExpiredBlobs,
+  type NewBlob,
   postponeBlobCleanup,
 } from './blobRepository.js';
 
@@ -37,10 +38,7 @@ export function findMissingHashes(context: ServerContext, userId: string, hashes
   });
 }
 
-export async function storeBlob(
-  { config, database }: ServerContext,
-  blob: { userId: string; sha256: string; content: Buffer },
-): Promise<void> {
+export async function storeBlob({ config, database }: ServerContext, blob: NewBlob): Promise<void> {
   const { userId, sha256, content } = blob;
   const actualHash = computeSha256(content);
   if (actualHash !== sha256) {
@@ -48,12 +46,14 @@ export async function storeBlob(
     throw new ApiError({ code: 'hash_mismatch', message });
   }
 
-  await runWithUserLock(database, userId, async (transaction, { usedBytes }) => {
+  const limitBytes = config.MAX_USER_BYTES;
+  if (await insertBlobWithinQuota(database, blob, limitBytes)) return;
+  await runWithUserLock(database, userId, async (transaction) => {
     const [existingBlob] = await findBlobs(transaction, userId, [sha256]);
     if (existingBlob) return postponeBlobCleanup(transaction, [existingBlob.id]);
-    assertWithinQuota(usedBytes + content.length, config.MAX_USER_BYTES);
-    await insertBlob(transaction, blob);
-    await addUsedBytes(transaction, userId, content.length);
+    // The cleanup may have removed the blob, or freed space, since the first attempt.
+    if (await insertBlobWithinQuota(transaction, blob, limitBytes)) return;
+    throw createQuotaError(limitBytes);
   });
 }
 

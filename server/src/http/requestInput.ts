@@ -11,9 +11,9 @@ const utf8Decoder = new TextDecoder('utf-8', { fatal: true });
 export function validateInput<Output>(schema: ZodType<Output>, input: unknown): Output {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
-  const problems = result.error.issues
-    .slice(0, 5)
-    .map(({ path, message }) => `${path.join('.') || 'body'}: ${message}`);
+  const problems = result.error.issues.map(
+    ({ path, message }) => `${path.join('.') || 'body'}: ${message}`,
+  );
   throw new ApiError({ code: 'invalid_request', message: problems.join('; ') });
 }
 

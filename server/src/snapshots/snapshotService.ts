@@ -6,7 +6,7 @@ import type { Config } from '../config.js';
 import type { Transaction } from '../db/database.js';
 import { ApiError } from '../http/apiError.js';
 import type { ServerContext } from '../serverContext.js';
-import { assertWithinQuota } from '../users/quota.js';
+import { createQuotaError } from '../users/quota.js';
 import { addUsedBytes, runWithUserLock } from '../users/userRepository.js';
 import { selectExpiredSnapshots } from './retention.js';
 import { deleteSnapshot, insertSnapshot, listSnapshots } from './snapshotRepository.js';
@@ -59,7 +59,8 @@ export function createSnapshot(
 
     // The quota is checked last, so that a full account can still replace its oldest snapshot.
     const addedBytes = payload.length - (await applyRetention(transaction, config, userId));
-    assertWithinQuota(usedBytes + addedBytes, config.MAX_USER_BYTES);
+    const limitBytes = config.MAX_USER_BYTES;
+    if (usedBytes + addedBytes > limitBytes) throw createQuotaError(limitBytes);
     await addUsedBytes(transaction, userId, addedBytes);
     return { id, createdAt: createdAt.toISOString(), sizeBytes };
   });

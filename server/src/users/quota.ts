@@ -1,10 +1,6 @@
 import { ApiError } from '../http/apiError.js';
 
-export function assertWithinQuota(requiredBytes: number, limitBytes: number): void {
-  if (requiredBytes <= limitBytes) return;
-  throw new ApiError({
-    code: 'quota_exceeded',
-    message: `The account would hold ${requiredBytes} bytes; the limit is ${limitBytes}`,
-    limitBytes,
-  });
+export function createQuotaError(limitBytes: number): ApiError {
+  const message = `The account would exceed its limit of ${limitBytes} bytes`;
+  return new ApiError({ code: 'quota_exceeded', message, limitBytes });
 }

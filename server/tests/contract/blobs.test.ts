@@ -70,6 +70,15 @@ describe.each(CONTRACT_SERVERS)('$name', ({ it }) => {
       expect(body).toEqual({ missingHashes: [first.hash, second.hash] });
     });
 
+    it.for([undefined, null, 'abc', [1]].map((hashes) => ({ hashes })))(
+      'returns 400 for the hashes $hashes',
+      async (body, { user }) => {
+        const response = await user.agent.post('/blobs/missing').send(body);
+
+        expect(response.status).toBe(400);
+      },
+    );
+
     it.for([
       { hashCount: 0, status: 200 },
       { hashCount: 10_000, status: 200 },
