@@ -1,6 +1,7 @@
 import { getTableName } from 'drizzle-orm';
 
 import type { SqlConnection, SqlValue } from '@/adapters/sqlDriver';
+import { groupBy } from '@/domain/collections';
 
 import { chartSearch } from './schema/charts';
 import { customerSearch } from './schema/customers';
@@ -8,6 +9,12 @@ import { customerSearch } from './schema/customers';
 export interface TableLayout {
   name: string;
   columns: string[];
+}
+
+/** Inclusive. */
+export interface RowidRange {
+  first: number;
+  last: number;
 }
 
 const DERIVED_TABLE_NAMES: string[] = [customerSearch, chartSearch].map(getTableName);
@@ -19,23 +26,21 @@ function quoteIdentifier(identifier: string): string {
   return `"${identifier.replaceAll('"', '""')}"`;
 }
 
-async function queryTexts(connection: SqlConnection, statement: string, parameters: SqlValue[]) {
-  return (await connection.query(statement, parameters)).map(([text]) => String(text));
-}
-
 /** Reads the tables that a snapshot holds from the database's own schema, sorted by name. */
 export async function listTableLayouts(connection: SqlConnection): Promise<TableLayout[]> {
-  const names = await queryTexts(
-    connection,
-    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT GLOB 'sqlite_*' ORDER BY name",
+  const rows = await connection.query(
+    `SELECT tables.name, columns.name
+     FROM sqlite_schema AS tables, pragma_table_info(tables.name) AS columns
+     WHERE tables.type = 'table' AND tables.name NOT GLOB 'sqlite_*'
+     ORDER BY tables.name, columns.cid`,
     [],
   );
-  const layouts: TableLayout[] = [];
-  for (const name of names.filter((tableName) => !DERIVED_TABLE_NAMES.includes(tableName))) {
-    const columns = await queryTexts(connection, 'SELECT name FROM pragma_table_info(?)', [name]);
-    layouts.push({ name, columns });
-  }
-  return layouts;
+  return [...groupBy(rows, ([tableName]) => String(tableName))]
+    .filter(([name]) => !DERIVED_TABLE_NAMES.includes(name))
+    .map(([name, columnRows]) => ({
+      name,
+      columns: columnRows.map(([, column]) => String(column)),
+    }));
 }
 
 /** Returns the distinct hashes that any row refers to, at any schema version. */
@@ -46,7 +51,7 @@ export async function listAllPhotoHashes(connection: SqlConnection): Promise<str
       ({ name }) =>
         `SELECT DISTINCT ${PHOTO_HASH_COLUMN} FROM ${quoteIdentifier(name)} WHERE ${PHOTO_HASH_COLUMN} IS NOT NULL`,
     );
-  return selects.length === 0 ? [] : queryTexts(connection, selects.join(' UNION '), []);
+  return (await connection.query(selects.join(' UNION '), [])).map(([hash]) => String(hash));
 }
 
 export async function countRows(connection: SqlConnection, table: TableLayout): Promise<number> {
@@ -54,17 +59,29 @@ export async function countRows(connection: SqlConnection, table: TableLayout): 
   return Number(rows[0]?.[0]);
 }
 
-/** Returns up to `limit` rows from `firstRowid` on, each as its rowid followed by its columns. */
+/** Returns the lowest rowid above `previousRowid`, or null at the end of the table. */
+export async function findNextRowid(
+  connection: SqlConnection,
+  table: TableLayout,
+  previousRowid: number,
+): Promise<number | null> {
+  const [row] = await connection.query(
+    `SELECT rowid FROM ${quoteIdentifier(table.name)} WHERE rowid > ? ORDER BY rowid LIMIT 1`,
+    [previousRowid],
+  );
+  return row ? Number(row[0]) : null;
+}
+
+/** Returns each row as its rowid followed by its columns. */
 export function readRows(
   connection: SqlConnection,
   table: TableLayout,
-  firstRowid: number,
-  limit: number,
+  rowids: RowidRange,
 ): Promise<SqlValue[][]> {
   return connection.query(
     `SELECT rowid, ${table.columns.map(quoteIdentifier).join(', ')}
-     FROM ${quoteIdentifier(table.name)} WHERE rowid >= ? ORDER BY rowid LIMIT ?`,
-    [firstRowid, limit],
+     FROM ${quoteIdentifier(table.name)} WHERE rowid BETWEEN ? AND ? ORDER BY rowid`,
+    [rowids.first, rowids.last],
   );
 }
 
@@ -84,4 +101,23 @@ export async function insertJsonRows(
 
 export function deleteAllRows(connection: SqlConnection, table: TableLayout): Promise<void> {
   return connection.execute(`DELETE FROM ${quoteIdentifier(table.name)}`);
+}
+
+/**
+ * Runs `task` without the explicit indexes and creates them afterwards: one sort for each is faster
+ * than inserting random keys one by one. The caller's transaction undoes the drops on failure.
+ */
+export async function runWithoutIndexes(
+  connection: SqlConnection,
+  task: () => Promise<void>,
+): Promise<void> {
+  const indexes = await connection.query(
+    "SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND sql IS NOT NULL",
+    [],
+  );
+  await connection.execute(
+    indexes.map(([name]) => `DROP INDEX ${quoteIdentifier(String(name))};`).join(''),
+  );
+  await task();
+  await connection.execute(indexes.map(([, definition]) => `${definition};`).join(''));
 }
