@@ -2,8 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
 
 import { MIGRATIONS } from '@/db/bundledMigrations';
+import { listRetainedEntries } from '@/db/catalog';
 import { DEFAULT_PREFERENCES, type Language } from '@/domain/preferences';
 import { openAppContext } from '@/services/openAppContext';
+import { deleteRetainedDatabase } from '@/services/retainedDatabase';
 import { storedPreferences } from '@/services/storedPreferences';
 
 import type { DevAdapters } from '../createDevAdapters';
@@ -41,7 +43,13 @@ export async function runPendingTask(adapters: DevAdapters): Promise<void> {
       shop: SHOP_PROFILES[task.language],
     });
   }
+  if (task.type === 'reset') {
+    for (const { name } of await listRetainedEntries(context.catalog)) {
+      await deleteRetainedDatabase(context, name);
+    }
+  }
   await context.database.close();
+  await context.catalog.close();
 
   if (task.type === 'reset') {
     for (const { hash } of await adapters.photoStorage.list())
