@@ -76,7 +76,7 @@ export async function listDuplicatePairs(
     const first = customersById.get(firstId);
     const second = customersById.get(secondId);
     const matches = DUPLICATE_MATCHES.filter((_, index) => flags[index] === 1);
-    return first && second ? [{ first, second, matches }] : [];
+    return first && second ? [{ id: `${firstId} ${secondId}`, first, second, matches }] : [];
   });
   return buildPage(pairs, offset);
 }

@@ -36,6 +36,7 @@ export interface MergeCandidate extends Customer {
 export const DUPLICATE_MATCHES = ['name', 'reading', 'phone', 'email', 'birthday'] as const;
 
 export interface DuplicatePair extends MergePair<CustomerSummary> {
+  id: string;
   matches: (typeof DUPLICATE_MATCHES)[number][];
 }
 

@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,11 +9,15 @@ import { formatYen } from '@/domain/money';
 import { DiscountField } from './DiscountField';
 import { useSaleAmounts, type SaleForm } from './useSaleForm';
 
-const ROW_CLASS_NAME = 'min-h-[52px] flex-row flex-wrap items-center justify-between gap-x-3 py-2';
+const ROW_CLASS_NAME = 'flex-row flex-wrap items-center justify-between gap-x-3 py-3.5';
 
 export function SaleTotalsCard({ form }: { form: SaleForm }) {
   const { t } = useTranslation();
   const { subtotal, discount, total } = useSaleAmounts(form);
+  const discountUnit = useWatch({ control: form.control, name: 'discountUnit' });
+  const convertedDiscount = discountUnit === 'percent' && discount > 0 && formatYen(-discount);
+  const discountNote =
+    discount > subtotal ? t('sale.form.discountExceedsSubtotal') : convertedDiscount;
 
   return (
     <ListCard>
@@ -22,9 +27,9 @@ export function SaleTotalsCard({ form }: { form: SaleForm }) {
       </View>
       <View>
         <DiscountField form={form} />
-        {discount > 0 && (
+        {discountNote && (
           <Text variant="secondary" color="muted" className="pb-2 text-right">
-            {discount > subtotal ? t('sale.form.discountExceedsSubtotal') : formatYen(-discount)}
+            {discountNote}
           </Text>
         )}
       </View>

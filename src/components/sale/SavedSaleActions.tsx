@@ -36,7 +36,7 @@ export function SavedSaleActions({
     <View className="flex-row flex-wrap gap-3">
       <Button
         variant="secondary"
-        icon="receipt"
+        icon="file-document-outline"
         label={t('receipt.title')}
         onPress={() => runIfSaved(() => setIsReceiptOpen(true))}
         className="grow"

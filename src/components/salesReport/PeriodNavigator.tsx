@@ -9,20 +9,18 @@ import { isDateInPeriod, shiftPeriod, type SalesPeriod } from '@/domain/salesPer
 import { useToday } from '@/hooks/useClock';
 
 import { PeriodPicker } from './PeriodPicker';
-import { usePeriodLabels } from './usePeriodLabels';
 
 interface PeriodNavigatorProps {
   period: SalesPeriod;
+  title: string;
   onChange: (period: SalesPeriod) => void;
 }
 
-export function PeriodNavigator({ period, onChange }: PeriodNavigatorProps) {
+export function PeriodNavigator({ period, title, onChange }: PeriodNavigatorProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const { formatPeriod } = usePeriodLabels();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { unit } = period;
-  const title = formatPeriod(period);
 
   return (
     <View className="-mx-2 -mt-2 flex-row items-center">
@@ -47,7 +45,7 @@ export function PeriodNavigator({ period, onChange }: PeriodNavigatorProps) {
         </Text>
         <Icon name="menu-down" size={20} color="muted" />
       </Pressable>
-      <View className="grow basis-0 flex-row justify-end" style={{ minWidth: 88 }}>
+      <View className="min-w-[88px] grow basis-0 flex-row justify-end">
         {!isDateInPeriod(today, period) && (
           <IconButton
             icon="calendar-today"

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,27 +5,26 @@ import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { ListCardSegment } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
-import { QueryState } from '@/components/common/QueryState';
 import { SectionTitle } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
-import { useContentPadding } from '@/components/layout/Screen';
+import { PagedList } from '@/components/customer/PagedList';
 import { formatYen } from '@/domain/money';
 import { getPeriodRange, type SalesPeriod } from '@/domain/salesPeriod';
 import type { SaleListItem } from '@/domain/salesReport';
 import { useFormatDate } from '@/hooks/useFormatDate';
+import { usePagedItems } from '@/hooks/usePagedItems';
 import { useListSalesInfiniteQuery } from '@/store/api/salesReportApi';
 
 import { SaleRow } from './SaleRow';
 
-interface Row {
-  sale: SaleListItem;
+interface Row extends SaleListItem {
   isFirstOfDate: boolean;
   isLastOfDate: boolean;
 }
 
 function toRows(sales: SaleListItem[]): Row[] {
   return sales.map((sale, index) => ({
-    sale,
+    ...sale,
     isFirstOfDate: sales[index - 1]?.date !== sale.date,
     isLastOfDate: sales[index + 1]?.date !== sale.date,
   }));
@@ -35,7 +33,7 @@ function toRows(sales: SaleListItem[]): Row[] {
 function DateHeader({ sale }: { sale: SaleListItem }) {
   const { formatWeekdayDate } = useFormatDate();
   return (
-    <View className="flex-row flex-wrap justify-between pb-2 pt-4">
+    <View className="flex-row flex-wrap justify-between pb-2 pt-1">
       <SectionTitle title={formatWeekdayDate(sale.date)} />
       <Text variant="secondary" color="muted" className="px-4">
         {formatYen(sale.dateTotal)}
@@ -46,12 +44,12 @@ function DateHeader({ sale }: { sale: SaleListItem }) {
 
 function renderRow({ item }: { item: Row }) {
   return (
-    <>
-      {item.isFirstOfDate && <DateHeader sale={item.sale} />}
+    <View className={item.isLastOfDate ? 'pb-3' : ''}>
+      {item.isFirstOfDate && <DateHeader sale={item} />}
       <ListCardSegment isFirst={item.isFirstOfDate} isLast={item.isLastOfDate}>
-        <SaleRow sale={item.sale} />
+        <SaleRow sale={item} />
       </ListCardSegment>
-    </>
+    </View>
   );
 }
 
@@ -63,10 +61,8 @@ interface SaleListProps {
 
 export function SaleList({ period, header, onAddSale }: SaleListProps) {
   const { t } = useTranslation();
-  const contentPadding = useContentPadding();
-  const salesQuery = useListSalesInfiniteQuery(getPeriodRange(period));
-  const { data, hasNextPage, fetchNextPage } = salesQuery;
-  const rows = useMemo(() => toRows(data?.pages.flatMap((page) => page.items) ?? []), [data]);
+  const sales = usePagedItems(useListSalesInfiniteQuery(getPeriodRange(period)));
+  const rows = useMemo(() => sales.data && toRows(sales.data), [sales.data]);
 
   const emptyState = (
     <EmptyState
@@ -80,21 +76,13 @@ export function SaleList({ period, header, onAddSale }: SaleListProps) {
   );
 
   return (
-    <FlashList
-      data={rows}
+    <PagedList
+      query={{ ...sales, data: rows }}
       renderItem={renderRow}
-      keyExtractor={(row) => row.sale.id}
       getItemType={(row) => (row.isFirstOfDate ? 'firstOfDate' : 'sale')}
-      ListHeaderComponent={header}
-      ListFooterComponent={
-        <View className="pt-3">
-          <QueryState query={salesQuery}>{() => rows.length === 0 && emptyState}</QueryState>
-        </View>
-      }
-      onEndReached={() => hasNextPage && void fetchNextPage()}
-      onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={contentPadding}
+      header={<View className="pb-3">{header}</View>}
+      emptyState={emptyState}
+      scrollResetKey={period.unit}
     />
   );
 }

@@ -15,7 +15,7 @@ import { routes } from '@/navigation/routes';
 const PAY_METHOD_ICONS: Record<PayMethod, IconName> = {
   cash: 'cash',
   card: 'credit-card-outline',
-  other: 'qrcode',
+  other: 'wallet-outline',
 };
 
 export function SaleRow({ sale }: { sale: SaleListItem }) {

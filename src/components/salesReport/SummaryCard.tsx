@@ -14,6 +14,7 @@ import { useGetSalesSummaryQuery } from '@/store/api/salesReportApi';
 
 import { PeriodNavigator } from './PeriodNavigator';
 import { SummaryGraph } from './SummaryGraph';
+import { usePeriodLabels } from './usePeriodLabels';
 
 const NO_VALUE = '–';
 
@@ -46,13 +47,20 @@ interface SummaryCardProps {
 
 export function SummaryCard({ period, onChangePeriod }: SummaryCardProps) {
   const { t } = useTranslation();
+  const { formatPeriod } = usePeriodLabels();
   const currentHour = Math.floor(useCurrentMinute() / MINUTES_PER_HOUR);
   const comparedSpans = getComparedSpans(period, useToday(), currentHour);
   const summaryQuery = useGetSalesSummaryQuery({ period, comparedSpans });
+  // The previous figures stay on display until the next ones arrive, and keep their own title.
+  const displayedPeriod = summaryQuery.error ? period : (summaryQuery.data?.period ?? period);
 
   return (
     <Card>
-      <PeriodNavigator period={period} onChange={onChangePeriod} />
+      <PeriodNavigator
+        period={period}
+        title={formatPeriod(displayedPeriod)}
+        onChange={onChangePeriod}
+      />
       <QueryState query={summaryQuery}>
         {(summary) => (
           <>

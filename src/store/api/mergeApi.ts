@@ -7,6 +7,7 @@ import type { Page } from '@/domain/page';
 import { mergeCustomers, type MergeRequest } from '@/services/mergeCustomers';
 
 import { baseApi, createQueryFn } from './baseApi';
+import { OFFSET_PAGE_OPTIONS } from './pageOptions';
 
 export interface MergeComparison extends MergePair<MergeCandidate> {
   customItems: CustomItem[];
@@ -15,7 +16,7 @@ export interface MergeComparison extends MergePair<MergeCandidate> {
 const mergeApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listDuplicatePairs: build.infiniteQuery<Page<DuplicatePair>, void, number>({
-      infiniteQueryOptions: { initialPageParam: 0, getNextPageParam: (page) => page.nextCursor },
+      infiniteQueryOptions: OFFSET_PAGE_OPTIONS,
       queryFn: createQueryFn(({ database }, { pageParam }) =>
         listDuplicatePairs(database, pageParam),
       ),

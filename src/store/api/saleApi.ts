@@ -8,6 +8,7 @@ const saleApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getSaleDraft: build.query<SaleDraft | null, SaleSource>({
       queryFn: createQueryFn(({ database }, source) => loadSaleDraft(database, source, new Date())),
+      providesTags: ['Sale', 'Reservation', 'Product'],
       // A draft depends on the current time, so each form loads its own.
       keepUnusedDataFor: 0,
     }),
