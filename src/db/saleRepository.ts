@@ -13,6 +13,7 @@ import { recomputeLastVisitDates } from './customerRepository';
 import type { Queryable, Transaction } from './database';
 import { insertRows } from './insertRows';
 import { setReservationStatus } from './reservationRepository';
+import { reservations } from './schema/reservations';
 import { saleLines, sales } from './schema/sales';
 
 /** Returns each of `saleRows` with its lines, in the order in which they were entered. */
@@ -53,7 +54,10 @@ export async function findLastPayMethod(
   return lastSale?.payMethod ?? null;
 }
 
-/** Creates or replaces the sale, completes its reservation and recomputes the last visits. */
+/**
+ * Creates or replaces the sale and recomputes the last visits. Its reservation becomes completed
+ * and takes the sale's customer.
+ */
 export async function saveSale(
   transaction: Transaction,
   { lines, ...columns }: SaleInput,
@@ -66,7 +70,12 @@ export async function saveSale(
   const lineRows = lines.map((line, position) => ({ ...line, saleId: row.id, position }));
   await insertRows(transaction, saleLines, lineRows);
 
-  if (row.reservationId) await setReservationStatus(transaction, row.reservationId, 'completed');
+  if (row.reservationId) {
+    await transaction
+      .update(reservations)
+      .set({ status: 'completed', customerId: row.customerId ?? undefined })
+      .where(eq(reservations.id, row.reservationId));
+  }
   const customerIds = [row.customerId, previousSale?.customerId].flatMap((id) => id ?? []);
   await recomputeLastVisitDates(transaction, customerIds);
 }

@@ -21,6 +21,14 @@ describe('parseDiscount', () => {
     expect(parseDiscount({ lines, discountText, discountUnit })).toBe(expected);
   });
 
+  it('accepts an amount above the maximum price when the subtotal covers it', () => {
+    const largeLines = [buildSaleLine({ unitPrice: 9_999_999, qty: 2 })];
+
+    expect(
+      parseDiscount({ lines: largeLines, discountText: '15000000', discountUnit: 'yen' }),
+    ).toBe(15_000_000);
+  });
+
   it.each([
     ['-1', 'yen'],
     ['1.5', 'yen'],

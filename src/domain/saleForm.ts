@@ -30,6 +30,11 @@ interface DiscountValues {
   discountUnit: DiscountUnit;
 }
 
+/** A percentage of a large subtotal can exceed MAX_PRICE, and the saved sale must stay editable. */
+function getMaxDiscount(lines: SaleLine[]): number {
+  return Math.max(MAX_PRICE, calculateSubtotal(lines));
+}
+
 /** Returns the discount in yen, rounded down, or undefined when `discountText` is invalid. */
 export function parseDiscount({
   lines,
@@ -40,7 +45,7 @@ export function parseDiscount({
   if (text === '') return 0;
   if (discountUnit === 'yen') {
     const amount = parseYen(text);
-    return amount !== undefined && amount <= MAX_PRICE ? amount : undefined;
+    return amount !== undefined && amount <= getMaxDiscount(lines) ? amount : undefined;
   }
   const percent = Number(/^(\d+)\s*%?$/.exec(text)?.[1]);
   return percent <= MAX_PERCENT
@@ -48,10 +53,11 @@ export function parseDiscount({
     : undefined;
 }
 
-const DISCOUNT_ERRORS: Record<DiscountUnit, string> = {
-  yen: encodeValidationMessage('validation.amount', { maxAmount: formatYen(MAX_PRICE) }),
-  percent: encodeValidationMessage('validation.integer', { min: 0, max: MAX_PERCENT }),
-};
+function getDiscountError(lines: SaleLine[], discountUnit: DiscountUnit): string {
+  return discountUnit === 'yen'
+    ? encodeValidationMessage('validation.amount', { maxAmount: formatYen(getMaxDiscount(lines)) })
+    : encodeValidationMessage('validation.integer', { min: 0, max: MAX_PERCENT });
+}
 
 /** Only a new sale without a reservation needs a line: a completed visit may be free of charge. */
 export function createSaleFormSchema(draft: SaleDraft) {
@@ -71,7 +77,7 @@ export function createSaleFormSchema(draft: SaleDraft) {
     .transform(({ discountText, discountUnit, ...values }, context) => {
       const discount = parseDiscount({ lines: values.lines, discountText, discountUnit });
       if (discount !== undefined) return { ...values, discount };
-      const message = DISCOUNT_ERRORS[discountUnit];
+      const message = getDiscountError(values.lines, discountUnit);
       context.addIssue({ code: 'custom', path: ['discountText'], message });
       return z.NEVER;
     });

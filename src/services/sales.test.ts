@@ -157,6 +157,15 @@ describe('submitSale', () => {
     ]);
   });
 
+  it('moves the reservation with its sale to another customer', async () => {
+    const { id: reservationId } = await addCompletedReservation();
+    const { id: customerId } = await addCustomer(database);
+
+    await submitValues({ reservationId, customerId });
+
+    expect(await findReservation(database, reservationId)).toMatchObject({ customerId });
+  });
+
   it('keeps the name and price of a product that is edited later', async () => {
     const product = await addProduct(database);
     const lines = [buildSaleLine({ productId: product.id })];

@@ -1,6 +1,6 @@
 import { defineScene } from './defineScene';
 
-const LONG_ITEM_NAME = 'Premium bridal package with full rehears';
+const LONG_ITEM_NAME = 'Premium bridal package with a rehearsal';
 
 function waitForGraph(page, name) {
   return page.getByRole('group', { name }).waitFor();
@@ -17,6 +17,7 @@ defineScene('sales', { url: '/sales', shop: 'sample' }, async ({ page, t, tap, c
   await tap(t('sale.breakdown.title'));
   for (const grouping of ['payMethod', 'item', 'customer']) {
     await tap(t(`sale.breakdown.groupings.${grouping}`), 'radio');
+    await page.getByRole('dialog').getByText(t('sale.total')).waitFor();
     await capture(`sales-breakdown-${grouping}`);
   }
   await tap(t('common.close'));
@@ -37,6 +38,7 @@ defineScene('saved sale', { url: '/sales', shop: 'sample' }, async ({ t, tap, ca
 defineScene('shop details', { url: '/shop' }, ({ capture }) => capture('shop-details'));
 
 defineScene('first sale', { url: '/sales' }, async ({ page, t, tap, capture }) => {
+  await waitForGraph(page, t('sale.graph.label.day'));
   await capture('sales-empty');
   await tap(t('sale.add'));
   await tap(t('sale.form.save', { total: '¥0' }));
@@ -51,8 +53,10 @@ defineScene('first sale', { url: '/sales' }, async ({ page, t, tap, capture }) =
   await page.getByLabel(t('sale.discount'), { exact: true }).fill('9999990');
   await capture('sale-new-large');
   await tap(t('sale.form.save', { total: '¥99,999,999' }));
+  await page.getByRole('checkbox').waitFor();
   await capture('sales-day-large');
   await tap(/¥99,999,999/);
   await tap(t('receipt.title'));
+  await page.getByText(t('receipt.missingShop')).waitFor();
   await capture('sale-receipt-without-shop');
 });

@@ -31,11 +31,11 @@ export function DiscountField({ form }: { form: SaleForm }) {
 
   return (
     <View className="py-2">
-      <View className="flex-row flex-wrap items-center gap-2">
+      <View className="flex-row flex-wrap items-center justify-end gap-1">
         <Text aria-hidden className="grow">
           {t('sale.discount')}
         </Text>
-        <View className="flex-row gap-2">
+        <View className="flex-row gap-1.5">
           <View className="w-24">
             <SegmentedControl
               label={t('sale.form.discountUnit')}
@@ -45,7 +45,7 @@ export function DiscountField({ form }: { form: SaleForm }) {
             />
           </View>
           <View
-            className={`w-[88px] rounded-field border ${error ? 'border-danger' : 'border-border'}`}
+            className={`w-[84px] rounded-field border ${error ? 'border-danger' : 'border-border'}`}
           >
             <TextInput
               ref={ref}
@@ -56,7 +56,7 @@ export function DiscountField({ form }: { form: SaleForm }) {
               placeholder="0"
               inputMode="numeric"
               selectTextOnFocus
-              style={{ minHeight: 44, paddingHorizontal: 10, textAlign: 'right' }}
+              style={{ minHeight: 44, paddingHorizontal: 8, textAlign: 'right' }}
             />
           </View>
         </View>

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
+import { Notice } from '@/components/common/Notice';
 import { CustomerPickerCard } from '@/components/customer/CustomerPickerCard';
 import { CustomerPickerSheet } from '@/components/customer/CustomerPickerSheet';
 import type { CustomerSelection } from '@/domain/customerSelection';
@@ -46,6 +48,15 @@ export function SaleCustomerField({ form, draft }: { form: SaleForm; draft: Sale
           onSelect={selectCustomer}
           onClose={() => setIsPickerOpen(false)}
         >
+          {draft.reservationId !== null && (
+            <View className="pt-3">
+              <Notice
+                tone="info"
+                icon="calendar-sync-outline"
+                message={t('sale.form.reservationFollows')}
+              />
+            </View>
+          )}
           {field.value !== null && draft.reservationId === null && (
             <ListRow
               leading={<IconTile icon="account-off-outline" tone="neutral" size={40} />}

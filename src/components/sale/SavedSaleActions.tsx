@@ -36,7 +36,7 @@ export function SavedSaleActions({
     <View className="flex-row flex-wrap gap-3">
       <Button
         variant="secondary"
-        icon="file-document-outline"
+        icon="receipt-text-outline"
         label={t('receipt.title')}
         onPress={() => runIfSaved(() => setIsReceiptOpen(true))}
         className="grow"

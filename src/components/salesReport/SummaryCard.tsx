@@ -14,6 +14,7 @@ import { useGetSalesSummaryQuery } from '@/store/api/salesReportApi';
 
 import { PeriodNavigator } from './PeriodNavigator';
 import { SummaryGraph } from './SummaryGraph';
+import { SummarySkeleton } from './SummarySkeleton';
 import { usePeriodLabels } from './usePeriodLabels';
 
 const NO_VALUE = '–';
@@ -61,7 +62,7 @@ export function SummaryCard({ period, onChangePeriod }: SummaryCardProps) {
         title={formatPeriod(displayedPeriod)}
         onChange={onChangePeriod}
       />
-      <QueryState query={summaryQuery}>
+      <QueryState query={summaryQuery} skeleton={<SummarySkeleton />}>
         {(summary) => (
           <>
             <Text

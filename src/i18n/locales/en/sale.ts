@@ -13,8 +13,9 @@ export const sale = {
   payMethod: 'Payment method',
   bookNextVisit: 'Book next visit',
   form: {
-    chooseCustomer: 'Choose a customer (optional)',
+    chooseCustomer: 'Add a customer',
     noCustomer: 'No customer (walk-in)',
+    reservationFollows: 'The reservation also moves to the customer you choose.',
     date: 'Date',
     time: 'Time',
     discountUnit: 'Discount type',

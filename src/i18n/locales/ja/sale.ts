@@ -17,6 +17,7 @@ export const sale: Translation<typeof english> = {
   form: {
     chooseCustomer: '顧客を選ぶ（任意）',
     noCustomer: '顧客を指定しない',
+    reservationFollows: '予約も、選んだ顧客のものに変わります。',
     date: '日付',
     time: '時刻',
     discountUnit: '値引きの単位',
