@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { getAppConfig } from '@/adapters/appConfig';
+import { BackupRow } from '@/components/backup/BackupRow';
 import { ListCard } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
@@ -60,6 +61,7 @@ function DataSection() {
     <Section title={t('other.sections.data')}>
       <ListCard>
         <PasscodeRow />
+        <BackupRow />
         <ListRow
           leading={<IconTile icon="swap-vertical" tone="success" />}
           title={t('other.dataTransfer')}
