@@ -31,6 +31,7 @@ defineScene('chart templates', { url: '/customer/edit' }, async (scene) => {
   await capture('chart-edit-other-fields');
   await tap(t('common.save'));
   await tap(t('chart.newTitle'));
+  await page.getByRole('button', { name: t('chart.previous.open') }).waitFor();
   await capture('chart-edit-with-previous');
   await tap(t('chart.previous.open'));
   await capture('chart-previous-sheet');
@@ -53,7 +54,7 @@ defineScene('chart photos', { url: '/customer/edit' }, async (scene) => {
   await page.getByRole('button', { name: thumbnailName }).scrollIntoViewIfNeeded();
   await capture('chart-edit-photos');
   await tap(t('common.save'));
-  await page.getByRole('button', { name: t('chart.newTitle') }).waitFor();
+  await page.getByRole('button', { name: t('chart.templates.free') }).waitFor();
   await capture('chart-card-photos');
   await tap(thumbnailName);
   await capture('photo-viewer');

@@ -16,6 +16,7 @@ defineScene('custom item list', { url: '/custom-items', shop: 'sample' }, async 
   await tap('Pets');
   await tap(t('customItem.fields.active'), 'switch');
   await tap(t('common.save'));
+  await page.getByRole('heading', { name: t('customItem.sections.inactive') }).waitFor();
   await capture('custom-item-list');
   await tap(t('customItem.reorder'));
   await capture('custom-item-reorder');

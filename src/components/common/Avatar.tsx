@@ -21,7 +21,14 @@ function getAvatarTone(name: string): Tone {
 function AvatarPhoto({ hash }: { hash: string }) {
   const uri = usePhotoUri(hash);
   if (!uri) return null;
-  return <Image source={{ uri }} recyclingKey={hash} alt="" style={StyleSheet.absoluteFill} />;
+  return (
+    <Image
+      source={{ uri }}
+      recyclingKey={hash}
+      accessibilityLabel=""
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }
 
 interface AvatarProps {

@@ -77,7 +77,7 @@ function CameraSession({ onAccept, onClose }: CameraLayerProps) {
       {pictureUri ? (
         <Image
           source={{ uri: pictureUri }}
-          alt={t('photo.camera.preview')}
+          accessibilityLabel={t('photo.camera.preview')}
           contentFit="contain"
           style={{ flex: 1 }}
         />

@@ -27,7 +27,14 @@ export function PhotoThumbnail({ hash, index, photoCount, onPress }: PhotoThumbn
       className="aspect-square w-full items-center justify-center overflow-hidden rounded-[10px] bg-inset active:opacity-70"
     >
       {uri === null && <Icon name="image-off-outline" color="muted" />}
-      {uri && <Image source={{ uri }} recyclingKey={hash} alt="" style={StyleSheet.absoluteFill} />}
+      {uri && (
+        <Image
+          source={{ uri }}
+          recyclingKey={hash}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </Pressable>
   );
 }

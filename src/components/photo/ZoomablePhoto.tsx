@@ -43,7 +43,7 @@ export function ZoomablePhoto({ hash, label, ...zoomOptions }: ZoomablePhotoProp
         <Animated.View style={[{ flex: 1, pointerEvents: 'none' }, animatedStyle]}>
           <Image
             source={{ uri }}
-            alt={label}
+            accessibilityLabel={label}
             accessible
             contentFit="contain"
             // Zooming needs every pixel.

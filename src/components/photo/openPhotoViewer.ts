@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import { routes } from '@/navigation/routes';
+
 export function openPhotoViewer(hashes: string[], index = 0): void {
-  router.push({ pathname: '/photos', params: { hashes: hashes.join(','), index } });
+  router.push(routes.photos(hashes, index));
 }
