@@ -18,9 +18,9 @@ async function createCameraFile(page, hue = 0) {
   const dataUrl = await page.evaluate((baseHue) => {
     const canvas = Object.assign(document.createElement('canvas'), { width: 4000, height: 3000 });
     const context = canvas.getContext('2d');
-    for (let index = 0; index < 7500; index++) {
+    for (let index = 0; index < 80 * 60; index++) {
       context.fillStyle = `hsl(${baseHue + ((index * 37) % 60)} 50% ${30 + ((index * index) % 41)}%)`;
-      context.fillRect((index % 100) * 40, Math.floor(index / 100) * 40, 40, 40);
+      context.fillRect((index % 80) * 50, Math.floor(index / 80) * 50, 50, 50);
     }
     return canvas.toDataURL('image/jpeg', 1);
   }, hue);

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { findLatestChart } from '@/db/chartRepository';
 import { answerDialog, enterText, pickDateTime, tap } from '@tests/support/actions';
 import { failWrites } from '@tests/support/failWrites';
-import { addChart, addCustomer } from '@tests/support/records';
+import { addChart, addCustomer, addReservation } from '@tests/support/records';
 import { renderApp } from '@tests/support/renderApp';
 
 const NEW_CHART_URL = '/chart?customerId=hana';
@@ -58,6 +58,16 @@ describe('Chart edit', () => {
     await tap('Save');
 
     expect(screen.getByText('Write something or add a photo')).toBeOnTheScreen();
+  });
+
+  it('clears the error of an empty chart when a field gets text', async () => {
+    await renderChart(NEW_CHART_URL);
+    await tap('Beauty', 'radio');
+    await tap('Save');
+
+    await enterText('Menu', 'Cut');
+
+    expect(screen.queryByText('Write something or add a photo')).not.toBeOnTheScreen();
   });
 
   it("keeps another template's text after saving", async () => {
@@ -129,5 +139,36 @@ describe('Chart edit', () => {
     await renderChart('/chart?id=unknown');
 
     expect(screen.getByText('Nothing here')).toBeOnTheScreen();
+  });
+});
+
+describe("a reservation's latest chart", () => {
+  function renderReservation() {
+    return renderApp({
+      url: '/reservation?id=visit',
+      arrange: async ({ database }) => {
+        await addCustomer(database, { id: 'hana' });
+        await addChart(database, STORED_CHART);
+        await addReservation(database, { id: 'visit', customerId: 'hana', date: '2027-01-13' });
+      },
+    });
+  }
+
+  it('opens for editing', async () => {
+    await renderReservation();
+
+    await tap('Root touch-up');
+
+    expect(screen.getByLabelText('Formula')).toHaveDisplayValue('Ash 8');
+  });
+
+  it("is replaced by a new chart with the reservation's date", async () => {
+    await renderReservation();
+
+    await tap('New chart');
+    await enterText('Notes', 'Trim');
+    await tap('Save');
+
+    expect(screen.getByRole('button', { name: 'Trim' })).toHaveTextContent(/Jan 13, 2027/);
   });
 });

@@ -6,7 +6,7 @@ async function createCustomer({ page, t, tap }, name) {
   await page.getByLabel(t('customer.fields.name'), { exact: true }).fill(name);
   await page.getByLabel(t('customer.fields.alertNote')).fill('Diamine allergy. Use HC dye only.');
   await tap(t('common.save'));
-  await tap(t('chart.newTitle'));
+  await tap(t('customer.detail.newChart'));
 }
 
 async function takePhoto({ t, tap }) {
@@ -30,7 +30,7 @@ defineScene('chart templates', { url: '/customer/edit' }, async (scene) => {
   await page.getByRole('button', { name: t('photo.add') }).scrollIntoViewIfNeeded();
   await capture('chart-edit-other-fields');
   await tap(t('common.save'));
-  await tap(t('chart.newTitle'));
+  await tap(t('customer.detail.newChart'));
   await page.getByRole('button', { name: t('chart.previous.open') }).waitFor();
   await capture('chart-edit-with-previous');
   await tap(t('chart.previous.open'));

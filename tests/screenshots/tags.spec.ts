@@ -1,6 +1,7 @@
 import { defineScene } from './defineScene';
 
 defineScene('tag list', { url: '/tags', shop: 'sample' }, async ({ page, t, tap, capture }) => {
+  await page.getByText('VIP').waitFor();
   await capture('tag-list');
   await tap('VIP');
   await capture('tag-edit');

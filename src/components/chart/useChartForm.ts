@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { listChartFieldKeys, type Chart, type ChartTemplate } from '@/domain/chart';
@@ -13,6 +13,19 @@ export function useChartForm(defaultValues: ChartFormValues) {
   );
   // Remounts the uncontrolled inputs when their text is replaced.
   const [inputKey, setInputKey] = useState(0);
+
+  // The notes field shows the empty-chart error, which text in any field or a photo resolves.
+  useEffect(
+    () =>
+      form.subscribe({
+        name: ['fields', 'photoHashes'],
+        formState: { values: true },
+        callback: () => {
+          if (form.getFieldState('body').invalid) void form.trigger('body');
+        },
+      }),
+    [form],
+  );
 
   function selectTemplate(template: ChartTemplate) {
     form.setValue('template', template, { shouldDirty: true });

@@ -11,21 +11,8 @@ import {
 import { baseApi, createQueryFn } from './baseApi';
 import { OFFSET_PAGE_OPTIONS } from './pageOptions';
 
-const PAGE_SIZE = 20;
-
 const chartApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    listCharts: build.infiniteQuery<Chart[], { customerId: string }, number>({
-      infiniteQueryOptions: {
-        initialPageParam: 0,
-        getNextPageParam: (lastPage, _pages, lastOffset) =>
-          lastPage.length < PAGE_SIZE ? undefined : lastOffset + PAGE_SIZE,
-      },
-      queryFn: createQueryFn(({ database }, { queryArg, pageParam }) =>
-        listCharts(database, queryArg.customerId, { limit: PAGE_SIZE, offset: pageParam }),
-      ),
-      providesTags: ['Chart'],
-    }),
     listCustomerCharts: build.infiniteQuery<Page<Chart>, string, number>({
       infiniteQueryOptions: OFFSET_PAGE_OPTIONS,
       queryFn: createQueryFn(async ({ database }, { queryArg: customerId, pageParam: offset }) =>
@@ -56,7 +43,6 @@ const chartApi = baseApi.injectEndpoints({
 });
 
 export const {
-  useListChartsInfiniteQuery,
   useListCustomerChartsInfiniteQuery,
   useGetLatestChartQuery,
   useGetChartEditorDataQuery,
