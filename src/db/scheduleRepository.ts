@@ -1,4 +1,4 @@
-import { and, between, count, desc, eq, inArray, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, between, count, desc, eq, lt, ne, sql, type SQL } from 'drizzle-orm';
 
 import { groupBy } from '@/domain/collections';
 import { getMonthRange, type LocalDate, type YearMonth } from '@/domain/date';
@@ -31,9 +31,21 @@ const IS_FIRST_VISIT = sql`
       and (earlier.date, earlier.start_minute) < (${reservations.date}, ${reservations.start})
       and earlier.status in ('booked', 'completed'))`.mapWith(Boolean);
 
-function selectReservationRows(database: Queryable, condition: SQL | undefined) {
+const RESERVED_PRODUCTS = sql`
+  ${reservationItems} join ${products} on ${products.id} = ${reservationItems.productId}
+  where ${reservationItems.reservationId} = ${reservations.id}`;
+
+const PRODUCT_NAMES = sql`(
+  select json_group_array(${products.name} order by ${reservationItems.position})
+  from ${RESERVED_PRODUCTS})`.mapWith((json: string) => JSON.parse(json) as string[]);
+
+const AMOUNT = sql<number>`
+  coalesce(${sales.total}, (select sum(${products.price}) from ${RESERVED_PRODUCTS}), 0)`;
+
+function selectReservations(database: Queryable, condition: SQL | undefined) {
   return database
     .select({
+      kind: sql<'reservation'>`'reservation'`,
       id: reservations.id,
       customerId: reservations.customerId,
       date: reservations.date,
@@ -41,41 +53,14 @@ function selectReservationRows(database: Queryable, condition: SQL | undefined) 
       end: reservations.end,
       status: reservations.status,
       customerName: sql<string | null>`iif(${customers.deleted}, null, ${customers.name})`,
-      saleTotal: sales.total,
+      productNames: PRODUCT_NAMES,
+      amount: AMOUNT,
       isFirstVisit: IS_FIRST_VISIT,
     })
     .from(reservations)
     .innerJoin(customers, eq(customers.id, reservations.customerId))
     .leftJoin(sales, eq(sales.reservationId, reservations.id))
     .where(condition);
-}
-
-async function attachProducts(
-  database: Queryable,
-  rows: Awaited<ReturnType<typeof selectReservationRows>>,
-): Promise<ScheduledReservation[]> {
-  const reservationIds = rows.map(({ id }) => id);
-  const items = await database
-    .select({
-      reservationId: reservationItems.reservationId,
-      name: products.name,
-      price: products.price,
-    })
-    .from(reservationItems)
-    .innerJoin(products, eq(products.id, reservationItems.productId))
-    .where(inArray(reservationItems.reservationId, reservationIds))
-    .orderBy(reservationItems.reservationId, reservationItems.position);
-  const itemsByReservationId = groupBy(items, ({ reservationId }) => reservationId);
-
-  return rows.map(({ saleTotal, ...row }) => {
-    const rowItems = itemsByReservationId.get(row.id) ?? [];
-    return {
-      ...row,
-      kind: 'reservation',
-      productNames: rowItems.map(({ name }) => name),
-      amount: saleTotal ?? rowItems.reduce((sum, { price }) => sum + price, 0),
-    };
-  });
 }
 
 async function listBlockedTimes(
@@ -91,11 +76,8 @@ export async function listDayEntries(
   database: Queryable,
   date: LocalDate,
 ): Promise<ScheduleEntry[]> {
-  const rows = await selectReservationRows(database, eq(reservations.date, date));
-  const entries = [
-    ...(await attachProducts(database, rows)),
-    ...(await listBlockedTimes(database, eq(blockedTimes.date, date))),
-  ];
+  const rows = await selectReservations(database, eq(reservations.date, date));
+  const entries = [...rows, ...(await listBlockedTimes(database, eq(blockedTimes.date, date)))];
   return entries.sort((first, second) => first.start - second.start || second.end - first.end);
 }
 
@@ -150,9 +132,9 @@ export async function listOpenReservations(
   today: LocalDate,
   offset: number,
 ): Promise<Page<ScheduledReservation>> {
-  const rows = await selectReservationRows(database, isOpen(today))
+  const rows = await selectReservations(database, isOpen(today))
     .orderBy(desc(reservations.date), desc(reservations.start), reservations.id)
     .limit(PAGE_QUERY_LIMIT)
     .offset(offset);
-  return buildPage(await attachProducts(database, rows), offset);
+  return buildPage(rows, offset);
 }

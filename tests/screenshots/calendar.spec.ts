@@ -23,8 +23,10 @@ async function saveForm({ page, t }) {
 async function addBlockedTime(scene, suggestionKey) {
   const { t, tap } = scene;
   await tap(t('timetable.blockTime'));
-  await tap(t(`reservation.blockedTime.suggestions.${suggestionKey}`));
+  const title = t(`reservation.blockedTime.suggestions.${suggestionKey}`);
+  await tap(title);
   await saveForm(scene);
+  await scene.page.getByRole('button', { name: title }).first().waitFor();
 }
 
 async function startReservation({ page, t, tap }, name, time) {
@@ -77,10 +79,12 @@ defineScene('first launch', {}, async (scene) => {
   await tap(t('setup.welcome.start'));
   await capture('setup');
 
+  await page.getByText(t('setup.hint')).scrollIntoViewIfNeeded();
+  await capture('setup-end');
+
   await tap(t('setup.services.cut'));
   await page.getByLabel(t('setup.price')).fill('45.5');
   await tap(t('setup.finish'));
-  await page.getByText(t('setup.hint')).scrollIntoViewIfNeeded();
   await capture('setup-invalid');
 
   await page.getByLabel(t('setup.price')).fill('9999999');
@@ -93,13 +97,15 @@ defineScene('first launch', {}, async (scene) => {
   await saveForm(scene);
   await startReservation(scene, shortName, '12:00');
   await saveForm(scene);
-  await holdAndDrag(page, findBlocks(page).last(), {
-    deltaY: -0.75 * HOUR_HEIGHT,
+  await expect(findBlocks(page)).toHaveCount(2);
+  await holdAndDrag(page, findBlocks(page).filter({ hasText: shortName }), {
+    deltaY: 0.5 * HOUR_HEIGHT,
     isBottomEdge: true,
   });
   await capture('day-resizing');
 
   await page.mouse.up();
+  await expect(page.getByTestId('timetable-draft')).toBeHidden();
   await capture('day-overlap');
 
   await tap(t('common.back'));

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { BackupReminder } from '@/components/backup/BackupReminder';
 import { Screen, ScreenScrollView } from '@/components/layout/Screen';
 import { AdBanner } from '@/components/plus/AdBanner';
 import { WelcomeCard } from '@/components/setup/WelcomeCard';
@@ -37,6 +38,7 @@ export function CalendarScreen() {
         <WelcomeCard />
         <MonthPager selectedDate={selectedDate} onMonthChange={showMonth} />
         <AdBanner />
+        <BackupReminder />
         <OpenReservationsNotice />
         <Agenda date={selectedDate} onAddPress={openNewReservation} />
       </ScreenScrollView>

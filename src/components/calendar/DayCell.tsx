@@ -16,7 +16,7 @@ import { useScheduleText } from './useScheduleText';
 
 const MAX_ROKUYO_FONT_SIZE = 9.5;
 // The mean width of a letter of the longest label, relative to the font size.
-const LETTER_WIDTH_RATIO = 0.53;
+const LETTER_WIDTH_RATIO = 0.56;
 
 interface DayCellProps {
   date: LocalDate;

@@ -73,7 +73,7 @@ export const BlockCard = memo(function BlockCard({ entry, height, isFullWidth }:
           {getEntryTitle(entry)}
         </Text>
         {lineCount < 2 && isFullWidth && (
-          <Text {...TEXT_PROPS} color={detail} className="px-1" style={DETAIL_STYLE}>
+          <Text {...TEXT_PROPS} color={detail} className="shrink-0 px-1" style={DETAIL_STYLE}>
             {formatTimeRange(entry)}
           </Text>
         )}

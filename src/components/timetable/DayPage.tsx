@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { openEntry } from '@/components/calendar/openEntry';
 import { TapTarget } from '@/components/calendar/TapTarget';
 import { useScheduleText } from '@/components/calendar/useScheduleText';
+import { Icon } from '@/components/common/Icon';
 import { Pill } from '@/components/common/Pill';
 import { QueryState } from '@/components/common/QueryState';
 import { Text } from '@/components/common/Text';
@@ -51,10 +52,11 @@ function EmptyDayHint() {
   const { bottom } = useSafeAreaInsets();
   return (
     <View
-      className="absolute max-w-[90%] self-center rounded-full bg-inverse px-4 py-2"
+      className="absolute max-w-[90%] flex-row items-center gap-2 self-center rounded-full bg-accentTint px-4 py-2"
       style={{ bottom: bottom + 24, pointerEvents: 'none' }}
     >
-      <Text variant="secondary" color="onInverse" className="text-center">
+      <Icon name="gesture-tap" size={18} color="accentText" />
+      <Text variant="secondary" color="accentText" className="shrink">
         {t('timetable.emptyHint')}
       </Text>
     </View>

@@ -46,14 +46,16 @@ export function EntryBlock({ block, axisStart, isDragged, dragHandlers }: EntryB
           height,
           left: `${(100 * columnIndex) / columnCount}%`,
           width: `${100 / columnCount}%`,
-          opacity: isDragged ? 0.35 : 1,
         }}
       >
+        {isDragged && (
+          <View className="absolute inset-0 mr-[3px] rounded-[10px] border border-dashed border-muted" />
+        )}
         <TapTarget
           role="button"
           aria-label={describeEntry(entry)}
           onPress={() => openEntry(entry)}
-          className="flex-1 active:opacity-70"
+          className={`flex-1 ${isDragged ? 'opacity-0' : 'active:opacity-70'}`}
         >
           <BlockCard entry={entry} height={height} isFullWidth={columnCount === 1} />
         </TapTarget>

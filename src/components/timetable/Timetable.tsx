@@ -18,7 +18,7 @@ import { routes } from '@/navigation/routes';
 import { CurrentTimeLine } from './CurrentTimeLine';
 import { DraftBlock } from './DraftBlock';
 import { EntryBlock } from './EntryBlock';
-import { toHeight, TOP_PADDING, TRAILING_WIDTH } from './geometry';
+import { AXIS_WIDTH, toHeight, TOP_PADDING, TRAILING_WIDTH } from './geometry';
 import { HourAxis } from './HourGrid';
 import { SlotSurface } from './SlotSurface';
 import { useBlockDrag } from './useBlockDrag';
@@ -50,20 +50,20 @@ export function Timetable({ date, entries }: { date: LocalDate; entries: Schedul
         <HourAxis axisStart={axisStart} onHourPress={openNewReservation} />
         <View className="flex-1">
           <SlotSurface axisStart={axisStart} onSlotPress={openNewReservation} />
-          <View style={styles.blockLayer}>
-            {layOutBlocks(entries).map((block) => (
-              <EntryBlock
-                key={block.entry.id}
-                block={block}
-                axisStart={axisStart}
-                isDragged={block.entry === draft?.entry}
-                dragHandlers={dragHandlers}
-              />
-            ))}
-            {draft && <DraftBlock draft={draft} axisStart={axisStart} />}
-          </View>
         </View>
         {isToday && <CurrentTimeLine axisStart={axisStart} />}
+        <View style={styles.blockLayer}>
+          {layOutBlocks(entries).map((block) => (
+            <EntryBlock
+              key={block.entry.id}
+              block={block}
+              axisStart={axisStart}
+              isDragged={block.entry === draft?.entry}
+              dragHandlers={dragHandlers}
+            />
+          ))}
+          {draft && <DraftBlock draft={draft} axisStart={axisStart} />}
+        </View>
       </View>
     </ScrollView>
   );
@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     top: 0,
     right: TRAILING_WIDTH,
     bottom: 0,
-    left: 0,
+    left: AXIS_WIDTH,
     pointerEvents: 'box-none',
   },
 });

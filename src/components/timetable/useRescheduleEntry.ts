@@ -6,7 +6,10 @@ import { useOverlapText } from '@/hooks/useOverlapText';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { useRescheduleMutation } from '@/store/api/occurrenceApi';
 
-/** Returns a function that stores an entry's new time and reports it, with its overlaps and Undo. */
+/**
+ * Returns a function that stores an entry's new time and reports it, with its overlaps and Undo.
+ * `onRevert` runs when the write fails or is undone.
+ */
 export function useRescheduleEntry() {
   const { t } = useTranslation();
   const { showSuccess, showWarning, showError } = useSnackbar();
@@ -22,20 +25,20 @@ export function useRescheduleEntry() {
     showSuccess(t('timetable.restored', { time: formatTimeRange(entry) }));
   }
 
-  async function moveEntry(entry: ScheduleEntry, range: TimeRange) {
+  async function moveEntry(entry: ScheduleEntry, range: TimeRange, onRevert: () => void) {
     const warning = getOverlapText(await saveRange(entry, range), entry.date);
     const time = formatTimeRange(range);
     const undoAction = {
       label: t('common.undo'),
-      onPress: () => void restoreEntry(entry).catch(showError),
+      onPress: () => void restoreEntry(entry).then(onRevert, showError),
     };
     if (warning) showWarning(t('timetable.rescheduledWithOverlap', { time, warning }), undoAction);
     else showSuccess(t('timetable.rescheduled', { time }), undoAction);
   }
 
-  return function rescheduleEntry(entry: ScheduleEntry, range: TimeRange, onFailure: () => void) {
-    moveEntry(entry, range).catch((error: unknown) => {
-      onFailure();
+  return function rescheduleEntry(entry: ScheduleEntry, range: TimeRange, onRevert: () => void) {
+    moveEntry(entry, range, onRevert).catch((error: unknown) => {
+      onRevert();
       showError(error);
     });
   };
