@@ -57,7 +57,9 @@ defineScene('month and day', { shop: 'sample' }, async (scene) => {
 });
 
 defineScene('open reservations', { shop: 'sample' }, async ({ page, t, tap, capture }) => {
+  await page.getByText(t('common.status.completed')).first().waitFor();
   await page.clock.setSystemTime(new Date('2027-01-16T09:00:00+09:00'));
+  await page.reload();
   await page.getByRole('button', { name: t('calendar.open.review') }).waitFor();
   await capture('calendar-open-notice');
 

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
-import { ListRow } from '@/components/common/ListRow';
 import { Text } from '@/components/common/Text';
 import { formatYen } from '@/domain/money';
 import type { ScheduledReservation } from '@/domain/schedule';
@@ -29,17 +28,27 @@ export function OpenReservationCard({ reservation, onMissed }: OpenReservationCa
 
   return (
     <View className="mt-3 rounded-card bg-card px-4">
-      <ListRow
-        title={name}
-        subtitle={joinDetails([
-          `${formatWeekdayDate(reservation.date)} ${formatTimeRange(reservation)}`,
-          formatProducts(reservation),
-        ])}
-        trailing={reservation.amount > 0 && <Text isBold>{formatYen(reservation.amount)}</Text>}
-        hasChevron={false}
-        onPress={() => openEntry(reservation)}
-      />
-      <View className="flex-row flex-wrap items-center gap-x-1.5 border-t border-border py-1.5">
+      <View className="flex-row items-center gap-2">
+        <Pressable
+          role="button"
+          onPress={() => openEntry(reservation)}
+          className="flex-1 py-2.5 active:opacity-60"
+        >
+          <Text isBold numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="secondary" color="muted">
+            {joinDetails([formatWeekdayDate(reservation.date), formatTimeRange(reservation)])}
+          </Text>
+          {reservation.productNames.length > 0 && (
+            <Text variant="secondary" color="muted" numberOfLines={2}>
+              {joinDetails([formatYen(reservation.amount), formatProducts(reservation)])}
+            </Text>
+          )}
+        </Pressable>
+        <CheckOutButton reservationId={reservation.id} name={name} />
+      </View>
+      <View className="flex-row flex-wrap items-center gap-x-2 border-t border-border py-1">
         {MISSED_STATUSES.map((status) => (
           <Chip
             key={status}
@@ -47,9 +56,6 @@ export function OpenReservationCard({ reservation, onMissed }: OpenReservationCa
             onPress={() => onMissed(reservation, status)}
           />
         ))}
-        <View className="grow items-end">
-          <CheckOutButton reservationId={reservation.id} name={name} />
-        </View>
       </View>
     </View>
   );

@@ -9,7 +9,7 @@ import type { MinuteOfDay } from '@/domain/time';
 import { isDraggable, type TimetableBlock } from '@/domain/timetable';
 
 import { BlockCard } from './BlockCard';
-import { getDragMode, getFrame } from './geometry';
+import { getColumnFrame, getDragMode, getFrame } from './geometry';
 import type { BlockDragHandlers } from './useBlockDrag';
 
 const DRAG_DELAY_MS = 350;
@@ -23,7 +23,7 @@ interface EntryBlockProps {
 
 export function EntryBlock({ block, axisStart, isDragged, dragHandlers }: EntryBlockProps) {
   const { describeEntry } = useScheduleText();
-  const { entry, columnIndex, columnCount } = block;
+  const { entry, columnCount } = block;
   const { top, height } = getFrame(block, axisStart);
 
   const dragGesture = Gesture.Pan()
@@ -41,12 +41,7 @@ export function EntryBlock({ block, axisStart, isDragged, dragHandlers }: EntryB
         testID="timetable-block"
         collapsable={false}
         className="absolute pb-0.5 pr-[3px] pt-px"
-        style={{
-          top,
-          height,
-          left: `${(100 * columnIndex) / columnCount}%`,
-          width: `${100 / columnCount}%`,
-        }}
+        style={{ top, height, ...getColumnFrame(block) }}
       >
         {isDragged && (
           <View className="absolute inset-0 mr-[3px] rounded-[10px] border border-dashed border-muted" />
@@ -55,7 +50,8 @@ export function EntryBlock({ block, axisStart, isDragged, dragHandlers }: EntryB
           role="button"
           aria-label={describeEntry(entry)}
           onPress={() => openEntry(entry)}
-          className={`flex-1 ${isDragged ? 'opacity-0' : 'active:opacity-70'}`}
+          className="flex-1 active:opacity-70"
+          style={isDragged ? { opacity: 0 } : undefined}
         >
           <BlockCard entry={entry} height={height} isFullWidth={columnCount === 1} />
         </TapTarget>

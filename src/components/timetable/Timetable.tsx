@@ -33,7 +33,10 @@ export function Timetable({ date, entries }: { date: LocalDate; entries: Schedul
     : getOpeningMinute(entries);
   const scroll = useTimetableScroll(toHeight(openingMinute - axisStart));
   const { scrollRef, scrollProps } = scroll;
-  const { draft, dragHandlers } = useBlockDrag(entries, axisStart, scroll);
+  const { draft, dragHandlers } = useBlockDrag(axisStart, scroll);
+  const blocks = layOutBlocks(entries);
+  // A released draft stays until the reloaded entry replaces it, so that the block never jumps back.
+  const draggedBlock = blocks.find(({ entry }) => entry === draft?.entry);
 
   const openNewReservation = useCallback(
     (start: MinuteOfDay) => router.navigate(routes.editReservation({ date, start })),
@@ -53,16 +56,18 @@ export function Timetable({ date, entries }: { date: LocalDate; entries: Schedul
         </View>
         {isToday && <CurrentTimeLine axisStart={axisStart} />}
         <View style={styles.blockLayer}>
-          {layOutBlocks(entries).map((block) => (
+          {blocks.map((block) => (
             <EntryBlock
               key={block.entry.id}
               block={block}
               axisStart={axisStart}
-              isDragged={block.entry === draft?.entry}
+              isDragged={block === draggedBlock}
               dragHandlers={dragHandlers}
             />
           ))}
-          {draft && <DraftBlock draft={draft} axisStart={axisStart} />}
+          {draft && draggedBlock && (
+            <DraftBlock block={draggedBlock} draft={draft} axisStart={axisStart} />
+          )}
         </View>
       </View>
     </ScrollView>

@@ -1,5 +1,5 @@
 import { MINUTES_PER_HOUR, type MinuteOfDay, type TimeRange } from '@/domain/time';
-import { SLOT_MINUTES, type DragMode } from '@/domain/timetable';
+import { SLOT_MINUTES, type DragMode, type TimetableBlock } from '@/domain/timetable';
 
 export const HOUR_HEIGHT = 88;
 export const AXIS_WIDTH = 58;
@@ -22,6 +22,10 @@ export const SLOT_HEIGHT = toHeight(SLOT_MINUTES);
 
 export function getFrame({ start, end }: TimeRange, axisStart: MinuteOfDay) {
   return { top: toHeight(start - axisStart), height: toHeight(end - start) };
+}
+
+export function getColumnFrame({ columnIndex, columnCount }: TimetableBlock<unknown>) {
+  return { left: `${(100 * columnIndex) / columnCount}%`, width: `${100 / columnCount}%` } as const;
 }
 
 /** `touchY` is relative to the block's top. A block under an hour has no top edge to grab. */

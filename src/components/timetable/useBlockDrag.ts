@@ -33,7 +33,6 @@ export interface BlockDragHandlers {
 
 /** Tracks the drag of one block. It renders only when the snapped range changes. */
 export function useBlockDrag(
-  entries: ScheduleEntry[],
   axisStart: MinuteOfDay,
   { getOffset, scrollNearEdge }: TimetableScroll,
 ) {
@@ -91,6 +90,5 @@ export function useBlockDrag(
     },
   };
 
-  // A released draft stays until the reloaded entry replaces it, so that the block never jumps back.
-  return { draft: draft && entries.includes(draft.entry) ? draft : undefined, dragHandlers };
+  return { draft, dragHandlers };
 }
