@@ -44,3 +44,13 @@ export async function runWithConnection<Result>(
     await connection.close();
   }
 }
+
+/** Deletes the closed database `name`, with any journal that a killed process left beside it. */
+export async function deleteDatabase(driver: SqlDriver, name: string): Promise<void> {
+  await driver.delete(name);
+  // The driver deletes only the main file. SQLite removes the journals of an empty one on a read.
+  await runWithConnection(driver, name, (connection) =>
+    connection.query('PRAGMA user_version', []),
+  );
+  await driver.delete(name);
+}

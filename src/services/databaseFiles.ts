@@ -7,7 +7,7 @@ import {
   saveTemporaryEntry,
 } from '@/db/catalog';
 import { countCustomers } from '@/db/customerSearchRepository';
-import { openMigratedConnection } from '@/db/openDatabase';
+import { deleteDatabase, openMigratedConnection } from '@/db/openDatabase';
 import type { Preferences } from '@/domain/preferences';
 
 import type { AppContext } from './appContext';
@@ -35,7 +35,7 @@ export async function storePendingPreferences({
 /** Call inside `runFileOperation`. */
 export async function deleteTemporaryDatabases({ adapters, catalog }: AppContext): Promise<void> {
   for (const name of await listTemporaryNames(catalog)) {
-    await adapters.sqlDriver.delete(name);
+    await deleteDatabase(adapters.sqlDriver, name);
     await deleteEntry(catalog, name);
   }
 }
