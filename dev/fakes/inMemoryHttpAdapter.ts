@@ -7,9 +7,9 @@ export function createInMemoryHttpAdapter(server: InMemoryServer): AxiosAdapter 
   return async (config) => {
     const data = (config.data ?? '') as string | ArrayBuffer;
     const headerEntries = Object.entries(config.headers.toJSON(true));
-    const abortion = new Promise<never>((_resolve, reject) =>
-      config.signal?.addEventListener?.('abort', () => reject(new Error('Request aborted'))),
-    );
+    const abortion = new Promise<never>((_resolve, reject) => {
+      config.signal?.addEventListener?.('abort', () => reject(new Error('Request aborted')));
+    });
     const { status, headers, body } = await Promise.race([
       abortion,
       server.handleRequest({

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +14,7 @@ import { useRequestCodeMutation, useVerifyCodeMutation } from '@/store/api/accou
 /** A refused code is cleared; after a failed request it stays, so that it can be sent again. */
 export function useCodeVerification(email: string) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const language = useLanguage();
   const { showSuccess } = useSnackbar();
   const [requestCode] = useRequestCodeMutation();
@@ -32,7 +34,9 @@ export function useCodeVerification(email: string) {
     const status = await verifyCode({ email, code: enteredCode }).unwrap();
     if (status === 'verified') {
       showSuccess(t('account.signedIn'));
-      return goBack();
+      // The owner may have closed the screen while the request was pending.
+      if (navigation.isFocused()) goBack();
+      return;
     }
     inputRef.current?.setValue('');
     setProblem(status);

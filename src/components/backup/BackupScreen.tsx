@@ -10,9 +10,9 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { QueryState } from '@/components/common/QueryState';
 import { Section } from '@/components/common/Section';
 import { Skeleton } from '@/components/common/Skeleton';
-import { Text } from '@/components/common/Text';
 import { StackHeader } from '@/components/layout/Header';
 import { Screen, ScreenScrollView } from '@/components/layout/Screen';
+import { ReminderPermissionNotice } from '@/components/reminder/ReminderPermissionNotice';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { routes } from '@/navigation/routes';
@@ -32,6 +32,7 @@ function BackupOverview({ isBackingUp }: { isBackingUp: boolean }) {
   return (
     <ScreenScrollView>
       {isBackingUp ? <TransferCard /> : <BackupStatusCard />}
+      <ReminderPermissionNotice />
       <RetainedSection isDisabled={isBackingUp} />
       <Section title={t('backup.list.title')}>
         <QueryState query={emailQuery} skeleton={<Skeleton rowCount={2} />}>
@@ -39,11 +40,6 @@ function BackupOverview({ isBackingUp }: { isBackingUp: boolean }) {
             email ? <SnapshotList email={email} isDisabled={isBackingUp} /> : <SignInPrompt />
           }
         </QueryState>
-        {email && (
-          <Text variant="secondary" color="muted" className="px-1">
-            {t('backup.list.retention')}
-          </Text>
-        )}
       </Section>
       {email && <AccountSection email={email} isDisabled={isBackingUp} />}
     </ScreenScrollView>

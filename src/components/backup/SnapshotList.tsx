@@ -7,6 +7,7 @@ import { Button } from '@/components/common/Button';
 import { Card, ListCard } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Skeleton } from '@/components/common/Skeleton';
+import { Text } from '@/components/common/Text';
 import { formatByteSize } from '@/domain/byteSize';
 import { getErrorCode } from '@/domain/errors';
 import { useAction } from '@/hooks/useAction';
@@ -97,7 +98,16 @@ export function SnapshotList({ email, isDisabled }: { email: string; isDisabled:
     );
   }
   if (!snapshots) return <Skeleton rowCount={2} />;
-  if (snapshots.length > 0) return <SnapshotRows snapshots={snapshots} isDisabled={isDisabled} />;
+  if (snapshots.length > 0) {
+    return (
+      <>
+        <SnapshotRows snapshots={snapshots} isDisabled={isDisabled} />
+        <Text variant="secondary" color="muted" className="px-1">
+          {t('backup.list.retention')}
+        </Text>
+      </>
+    );
+  }
   return (
     <Card>
       <EmptyState

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +27,7 @@ import {
 
 function FeatureRequestForm({ draft }: { draft: FeatureRequestDraft }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { showSuccess } = useSnackbar();
   const [saveDraft, draftSave] = useSaveFeatureRequestDraftMutation();
   const [sendFeatureRequest] = useSendFeatureRequestMutation();
@@ -45,7 +47,8 @@ function FeatureRequestForm({ draft }: { draft: FeatureRequestDraft }) {
   const sendAction = useSubmit(form, async (request) => {
     await sendFeatureRequest(request).unwrap();
     showSuccess(t('featureRequest.sent'));
-    leaveScreen();
+    // The owner may have closed the screen while the request was pending.
+    if (navigation.isFocused()) leaveScreen();
   });
 
   return (

@@ -70,8 +70,8 @@ export const backup = {
   },
   retained: {
     title: 'Replaced data, kept on this phone',
-    details_one: '{{count}} customer · until {{date}}',
-    details_other: '{{count}} customers · until {{date}}',
+    details_one: '{{count}} customer\nKept until {{date}}',
+    details_other: '{{count}} customers\nKept until {{date}}',
     delete: 'Delete replaced data',
     undone: 'The earlier data is back',
     deleteDialog: {

@@ -11,18 +11,18 @@ export const account: Translation<typeof english> = {
   deleted: 'アカウントを削除しました',
   prompt: {
     title: 'ログインすると表示されます',
-    message: '機種変更のときは、以前と同じメールアドレスでログインしてください。',
+    message: '機種変更のときは、以前と同じメールアドレスをお使いください。',
   },
   email: {
     title: 'メールでログイン',
-    message: '6桁の確認コードをお送りします。パスワードは必要ありません。',
+    message: '6桁の確認コードをお送りします。\nパスワードは必要ありません。',
     label: 'メールアドレス',
     hint: 'バックアップはこのアドレスにひもづきます。スマホをなくしても受信できるアドレスをお使いください。初めての方は自動でアカウントが作成されます。',
     send: '確認コードを送る',
   },
   code: {
     title: '確認コードを入力',
-    message: '{{email}} にお送りしたコードを入力してください。有効期限は10分です。',
+    message: '{{email}}\nにお送りしました（有効期限10分）',
     label: '6桁の確認コード',
     resend: 'コードを再送する',
     resendIn: 'あと{{seconds}}秒で再送できます',
@@ -30,7 +30,7 @@ export const account: Translation<typeof english> = {
     changeEmail: 'メールアドレスを変更する',
     problems: {
       incomplete: '6桁すべて入力してください',
-      wrongCode: 'コードが違います。最新のメールをご確認ください。',
+      wrongCode: 'コードが違います。最新のメールをご確認ください',
       expiredCode: 'このコードは使えなくなりました。再送してください。',
     },
   },

@@ -68,7 +68,7 @@ export const backup: Translation<typeof english> = {
   },
   retained: {
     title: '置き換える前のデータ（端末に保管中）',
-    details_other: '顧客{{count}}人 · {{date}}まで',
+    details_other: '顧客{{count}}人\n{{date}}まで保管',
     delete: '置き換える前のデータを削除',
     undone: '以前のデータに戻しました',
     deleteDialog: {
