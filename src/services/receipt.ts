@@ -6,7 +6,7 @@ import { getReceiptNumber, type ReceiptFormValues } from '@/domain/receipt';
 import { calculateSubtotal, type Sale } from '@/domain/sale';
 import { formatDate } from '@/i18n/formatDate';
 
-export interface Receipt extends ReceiptFormValues {
+interface Receipt extends ReceiptFormValues {
   sale: Sale;
   shop: Preferences['shop'];
 }

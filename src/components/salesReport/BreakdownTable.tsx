@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Text } from '@/components/common/Text';
 import { formatYen } from '@/domain/money';
 
-export interface BreakdownRow {
+interface BreakdownRow {
   key: string;
   label: string;
   detail?: string;
