@@ -1,7 +1,7 @@
 import { type DestinationStream, type Logger, pino } from 'pino';
 
 type LibraryError = Error &
-  Partial<Record<'code' | 'params' | 'query' | 'constraint' | 'responseCode', unknown>>;
+  Partial<Record<'code' | 'params' | 'query' | 'constraint' | 'errno' | 'responseCode', unknown>>;
 
 /**
  * Drizzle quotes query parameters in its messages, PostgreSQL quotes values, and SMTP servers quote
@@ -9,7 +9,7 @@ type LibraryError = Error &
  */
 export function serializeError(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
-  const { message, stack, cause, code, params, query, constraint, responseCode } =
+  const { message, stack, cause, code, params, query, constraint, errno, responseCode } =
     error as LibraryError;
   return {
     type: error.constructor.name,
@@ -17,6 +17,7 @@ export function serializeError(error: unknown): object {
     code,
     query,
     constraint,
+    errno,
     responseCode,
     stack: stack?.replace(message, '').match(/(?<=^ {4})at .*$/gm),
     cause: cause === undefined ? undefined : serializeError(cause),

@@ -70,7 +70,9 @@ describe('the migrate command', () => {
     ]);
 
     expect(results).toMatchObject([{ exitCode: 0 }, { exitCode: 0 }]);
-    const { client } = await startInstance(settings);
-    expect((await client.requestCode()).status).toBe(204);
+    const { client, stop } = await startInstance(settings);
+    const response = await client.requestCode();
+    await stop();
+    expect(response.status).toBe(204);
   });
 });
