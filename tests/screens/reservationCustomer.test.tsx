@@ -157,6 +157,17 @@ describe('Customer picker', () => {
     expect(screen.getByText('Use 60 characters or fewer')).toBeOnTheScreen();
   });
 
+  it('shows why a customer matches when it is not the name', async () => {
+    await renderApp({
+      url: '/reservation',
+      arrange: ({ database }) => addCustomer(database, { memo: 'Has a beagle' }),
+    });
+
+    await searchCustomerPicker('beagle');
+
+    expect(screen.getByRole('button', { name: 'Sato Hana' })).toHaveTextContent(/Has a beagle/);
+  });
+
   it('requires a customer', async () => {
     await renderApp({ url: '/reservation' });
 
@@ -195,7 +206,7 @@ describe('The customer of a reservation', () => {
   it('opens the customer detail', async () => {
     const { getPathname } = await renderReservation();
 
-    await tap('Customer details');
+    await tap('Profile');
 
     expect(getPathname()).toBe('/customer');
   });

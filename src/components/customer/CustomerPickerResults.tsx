@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Avatar } from '@/components/common/Avatar';
 import { Button } from '@/components/common/Button';
@@ -9,27 +9,21 @@ import { QueryState } from '@/components/common/QueryState';
 import { SectionTitle } from '@/components/common/Section';
 import { Skeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
+import type { SearchMatch } from '@/domain/customerSearch';
 import type { CustomerSummary } from '@/domain/customerSelection';
 import { useCustomerSearch } from '@/hooks/useCustomerSearch';
-import { useFormatDate } from '@/hooks/useFormatDate';
+
+import { SearchMatchText } from './SearchMatchText';
+import { useDescribeCustomer } from './useDescribeCustomer';
 
 interface CustomerPickerGroupProps {
   title: string;
-  customers: CustomerSummary[];
+  customers: (CustomerSummary & { match?: SearchMatch | null })[];
   onSelect: (customerId: string) => void;
 }
 
 export function CustomerPickerGroup({ title, customers, onSelect }: CustomerPickerGroupProps) {
-  const { t } = useTranslation();
-  const { formatShortDate } = useFormatDate();
-
-  function describeCustomer({ phone, lastVisitDate }: CustomerSummary): string {
-    const visitText = lastVisitDate
-      ? t('reservation.customer.lastVisit', { date: formatShortDate(lastVisitDate) })
-      : t('reservation.customer.noVisits');
-    return phone ? `${visitText} · ${phone}` : visitText;
-  }
-
+  const describeCustomer = useDescribeCustomer();
   if (customers.length === 0) return null;
   return (
     <View className="pt-3">
@@ -37,14 +31,23 @@ export function CustomerPickerGroup({ title, customers, onSelect }: CustomerPick
         <SectionTitle title={title} />
       </View>
       {customers.map((customer) => (
-        <ListRow
+        <Pressable
           key={customer.id}
-          leading={<Avatar name={customer.name} photoHash={customer.photoHash} size={40} />}
-          title={customer.name}
-          subtitle={describeCustomer(customer)}
-          hasChevron={false}
+          role="button"
           onPress={() => onSelect(customer.id)}
-        />
+          className="active:opacity-60"
+        >
+          <ListRow
+            leading={<Avatar name={customer.name} photoHash={customer.photoHash} size={40} />}
+            title={customer.name}
+            subtitle={describeCustomer(customer)}
+          />
+          {customer.match && (
+            <View className="-mt-2.5 pb-2.5 pl-[52px]">
+              <SearchMatchText match={customer.match} />
+            </View>
+          )}
+        </Pressable>
       ))}
     </View>
   );
@@ -68,6 +71,8 @@ export function CustomerPickerResults({
   const search = useCustomerSearch({ text: searchText, sort: 'lastVisit' });
 
   function renderNoResults() {
+    // The row that adds the typed name already is the answer.
+    if (canCreate && searchText !== '') return null;
     if (search.isSearchingCharts) return <Skeleton rowCount={1} />;
     if (searchText !== '') {
       return (

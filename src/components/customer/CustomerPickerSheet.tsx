@@ -15,37 +15,6 @@ import { useListCustomersByNameQuery } from '@/store/api/customerNameApi';
 import { CustomerPickerGroup, CustomerPickerResults } from './CustomerPickerResults';
 import { NewCustomerForm } from './NewCustomerForm';
 
-interface NewCustomerRowsProps {
-  name: string;
-  hasNameMatch: boolean;
-  onAdd: (customer: NewCustomer) => void;
-  onEdit: (customer: NewCustomer) => void;
-}
-
-function NewCustomerRows({ name, hasNameMatch, onAdd, onEdit }: NewCustomerRowsProps) {
-  const { t } = useTranslation();
-  const customer = { name, nameReading: null, phone: null };
-  const isNameValid = newCustomerSchema.shape.name.safeParse(name).success;
-  return (
-    <>
-      <ListRow
-        leading={<IconTile icon="account-plus" tone="accent" size={40} />}
-        title={t('reservation.picker.add', { name })}
-        subtitle={t(
-          hasNameMatch ? 'reservation.picker.addNamesakeHint' : 'reservation.picker.addHint',
-        )}
-        hasChevron={false}
-        onPress={() => (isNameValid ? onAdd(customer) : onEdit(customer))}
-      />
-      <ListRow
-        leading={<IconTile icon="card-account-phone-outline" tone="info" size={40} />}
-        title={t('reservation.picker.addDetails')}
-        onPress={() => onEdit(customer)}
-      />
-    </>
-  );
-}
-
 interface CustomerPickerSheetProps {
   title?: string;
   /** The current selection. A new customer reopens in their form. */
@@ -55,7 +24,10 @@ interface CustomerPickerSheetProps {
   excludedId?: string;
   onSelect: (selection: CustomerSelection) => void;
   onClose: () => void;
-  /** Further rows above the search results. A function receives the typed text. */
+  /**
+   * Further rows. They move below the results during a search, where the keyboard leaves little
+   * room. A function receives the typed text.
+   */
   children?: ReactNode | ((searchText: string) => ReactNode);
 }
 
@@ -75,6 +47,9 @@ export function CustomerPickerSheet({
   const searchText = inputText.trim();
   const nameQuery = useListCustomersByNameQuery(searchText);
   const nameMatches = (nameQuery.data ?? []).filter(({ id }) => id !== excludedId);
+  const typedCustomer = { name: searchText, nameReading: null, phone: null };
+  const canAddTypedName = canCreate && searchText !== '';
+  const extraRows = typeof children === 'function' ? children(searchText) : children;
 
   function selectExisting(id: string) {
     onClose();
@@ -84,6 +59,11 @@ export function CustomerPickerSheet({
   function selectNew(customer: NewCustomer) {
     onClose();
     onSelect({ type: 'new', ...customer });
+  }
+
+  function addTypedName() {
+    if (newCustomerSchema.shape.name.safeParse(searchText).success) selectNew(typedCustomer);
+    else setDraft(typedCustomer);
   }
 
   function selectOnlyNameMatch() {
@@ -111,21 +91,34 @@ export function CustomerPickerSheet({
         customers={nameMatches}
         onSelect={selectExisting}
       />
-      {canCreate && searchText !== '' && (
-        <NewCustomerRows
-          name={searchText}
-          hasNameMatch={nameMatches.length > 0}
-          onAdd={selectNew}
-          onEdit={setDraft}
+      {canAddTypedName && (
+        <ListRow
+          leading={<IconTile icon="account-plus" tone="accent" size={40} />}
+          title={t('reservation.picker.add', { name: searchText })}
+          subtitle={t(
+            nameMatches.length > 0
+              ? 'reservation.picker.addNamesakeHint'
+              : 'reservation.picker.addHint',
+          )}
+          hasChevron={false}
+          onPress={addTypedName}
         />
       )}
-      {typeof children === 'function' ? children(searchText) : children}
+      {searchText === '' && extraRows}
       <CustomerPickerResults
         searchText={searchText}
         excludedIds={[excludedId ?? [], nameMatches.map(({ id }) => id)].flat()}
         canCreate={canCreate}
         onSelect={selectExisting}
       />
+      {canAddTypedName && (
+        <ListRow
+          leading={<IconTile icon="card-account-phone-outline" tone="info" size={40} />}
+          title={t('reservation.picker.addDetails')}
+          onPress={() => setDraft(typedCustomer)}
+        />
+      )}
+      {searchText !== '' && extraRows}
     </Sheet>
   );
 }

@@ -50,12 +50,12 @@ interface AddItemRowProps {
 
 function AddItemRow({ items, onAdd, onOpenPicker }: AddItemRowProps) {
   const { t } = useTranslation();
-  const { data: products = [] } = useListProductsQuery();
+  const { data: products = [], isLoading } = useListProductsQuery();
   const services = selectBookableServices(products)
     .filter((service) => !items.some(({ id }) => id === service.id))
     .slice(0, MAX_CHIP_COUNT);
 
-  if (services.length === 0) {
+  if (services.length === 0 && !isLoading) {
     return (
       <ListRow
         leading={<Icon name="plus" color="accentText" />}
@@ -67,12 +67,12 @@ function AddItemRow({ items, onAdd, onOpenPicker }: AddItemRowProps) {
     );
   }
   return (
-    <View className="flex-row items-center gap-2 py-1.5">
+    <View className="flex-row items-center py-1.5">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ gap: 8 }}
+        contentContainerStyle={{ gap: 8, paddingRight: 8 }}
       >
         {services.map((service) => (
           <Chip
@@ -88,7 +88,7 @@ function AddItemRow({ items, onAdd, onOpenPicker }: AddItemRowProps) {
         role="button"
         aria-label={t('reservation.items.allLabel')}
         onPress={onOpenPicker}
-        className="min-h-11 min-w-11 items-end justify-center active:opacity-60"
+        className="min-h-11 min-w-11 items-end justify-center border-l border-border pl-3 active:opacity-60"
       >
         <Text isBold color="accentText">
           {t('reservation.items.all')}

@@ -49,7 +49,7 @@ export function SlotCard({
             className="max-w-full grow"
           />
           {hasTimeFields && (
-            <View className="min-w-[168px] grow flex-row gap-2">
+            <View className="min-w-[168px] grow-[2] flex-row gap-2">
               <TimeField
                 label={t('reservation.fields.start')}
                 value={start}

@@ -3,7 +3,7 @@ export const reservation = {
   editTitle: 'Reservation',
   markCompleted: 'Mark completed',
   bookNextVisit: 'Book next visit',
-  openCustomer: 'Customer details',
+  openCustomer: 'Profile',
   openSale: 'View sale',
   fields: {
     date: 'Date',
