@@ -72,6 +72,16 @@ describe('Customer picker', () => {
     expect(screen.getByRole('button', { name: 'Remove Perm' })).toBeOnTheScreen();
   });
 
+  it('drops the prefilled services when the customer is replaced by a new one', async () => {
+    await renderApp({ url: '/reservation', arrange: addReturningCustomer });
+    await tap('Tanaka Misaki');
+
+    await tap('Tanaka Misaki');
+    await pickNewCustomer('Sato Hana');
+
+    expect(screen.queryByRole('button', { name: 'Remove Perm' })).not.toBeOnTheScreen();
+  });
+
   it('keeps the services that the owner chose before the customer', async () => {
     await renderApp({
       url: '/reservation',

@@ -1,5 +1,3 @@
-import { expect } from '@playwright/test';
-
 import { defineScene } from './defineScene';
 
 const LONG_NAMES = {
@@ -11,7 +9,10 @@ const SEARCH_TEXTS = { en: 'Sato', ja: '佐藤' };
 async function pickFirstRecentCustomer({ page, t }) {
   const lastVisitText = t('reservation.customer.lastVisit', { date: '' });
   await page.getByRole('dialog').getByText(lastVisitText).first().click();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await page
+    .getByRole('button', { name: t('reservation.items.remove', { name: '' }) })
+    .first()
+    .waitFor();
 }
 
 defineScene('new reservation', { url: '/reservation?start=840', shop: 'sample' }, async (scene) => {
@@ -20,6 +21,9 @@ defineScene('new reservation', { url: '/reservation?start=840', shop: 'sample' }
   await capture('reservation-picker');
 
   await page.getByRole('searchbox').fill(SEARCH_TEXTS[language]);
+  await page
+    .getByRole('button', { name: t('reservation.picker.showMore') })
+    .waitFor({ state: 'hidden' });
   await capture('reservation-picker-search');
 
   await tap(t('common.clear'));
@@ -27,6 +31,8 @@ defineScene('new reservation', { url: '/reservation?start=840', shop: 'sample' }
   await capture('reservation-new');
 
   await tap(t('repeat.title'));
+  await capture('reservation-repeat-never');
+
   await tap(t('repeat.frequencies.week'), 'radio');
   await page.getByLabel(t('repeat.count')).fill('12');
   await capture('reservation-repeat-sheet');

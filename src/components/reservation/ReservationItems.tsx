@@ -10,6 +10,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
 import { ProductPickerSheet } from '@/components/product/ProductPickerSheet';
+import { ProductRow } from '@/components/product/ProductRow';
 import { formatYen } from '@/domain/money';
 import type { Product } from '@/domain/product';
 import { selectBookableServices } from '@/domain/reservationForm';
@@ -20,25 +21,17 @@ const MAX_CHIP_COUNT = 12;
 function ItemRow({ item, onRemove }: { item: Product; onRemove: () => void }) {
   const { t } = useTranslation();
   return (
-    <ListRow
-      title={item.name}
-      subtitle={
-        item.durationMin === null
-          ? t(`product.kinds.${item.kind}`)
-          : t('common.minutes', { count: item.durationMin })
-      }
-      trailing={
-        <View className="-my-1 -mr-3 flex-row items-center">
-          <Text isBold>{formatYen(item.price)}</Text>
-          <IconButton
-            icon="close-circle"
-            color="muted"
-            label={t('reservation.items.remove', { name: item.name })}
-            onPress={onRemove}
-          />
-        </View>
-      }
-    />
+    <View className="-mr-3 flex-row items-center">
+      <View className="flex-1">
+        <ProductRow product={item} />
+      </View>
+      <IconButton
+        icon="close-circle"
+        color="muted"
+        label={t('reservation.items.remove', { name: item.name })}
+        onPress={onRemove}
+      />
+    </View>
   );
 }
 

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef } from 'react';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { useSlotField } from '@/components/timeSlot/useSlotField';
@@ -11,13 +12,10 @@ import {
   reservationFormSchema,
   type ReservationFormValues,
 } from '@/domain/reservationForm';
-import { useSnackbar } from '@/hooks/useSnackbar';
-import { useLazyListLastServicesQuery } from '@/store/api/reservationApi';
+import { useListLastServicesQuery } from '@/store/api/reservationApi';
 
 /** `stored` is the current database record, and undefined for a new reservation. */
 export function useReservationForm(initialValues: ReservationFormValues, stored?: Reservation) {
-  const { showError } = useSnackbar();
-  const [listLastServices] = useLazyListLastServicesQuery();
   const form = useForm({
     resolver: zodResolver(reservationFormSchema),
     defaultValues: initialValues,
@@ -28,6 +26,8 @@ export function useReservationForm(initialValues: ReservationFormValues, stored?
   const { field: status } = useController({ control, name: 'status' });
   const slotField = useSlotField(useController({ control, name: 'slot' }).field);
   const areItemsEditedRef = useRef(false);
+  const [prefillCustomerId, setPrefillCustomerId] = useState<string | null>(null);
+  const { currentData: lastServices } = useListLastServicesQuery(prefillCustomerId ?? skipToken);
 
   // Screens opened from this form can delete the reservation's sale or merge its customer.
   const storedStatus = stored?.status;
@@ -45,8 +45,14 @@ export function useReservationForm(initialValues: ReservationFormValues, stored?
     slotField.suggestDuration(calculateDuration(products));
   }
 
+  const applyLastServices = useEffectEvent(applyItems);
+  useEffect(() => {
+    if (lastServices) applyLastServices(lastServices);
+  }, [lastServices]);
+
   function changeItems(products: Product[]) {
     areItemsEditedRef.current = true;
+    setPrefillCustomerId(null);
     applyItems(products);
   }
 
@@ -54,8 +60,8 @@ export function useReservationForm(initialValues: ReservationFormValues, stored?
   function changeCustomer(selection: CustomerSelection) {
     customer.field.onChange(selection);
     if (stored || areItemsEditedRef.current) return;
+    setPrefillCustomerId(selection.type === 'existing' ? selection.id : null);
     if (selection.type === 'new') applyItems([]);
-    else listLastServices(selection.id).unwrap().then(applyItems, showError);
   }
 
   return {

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
 import { FieldError } from '@/components/common/FieldError';
 import { Pill } from '@/components/common/Pill';
 import { Text } from '@/components/common/Text';
@@ -53,12 +52,25 @@ function PlannedDates({ recordId, slot, detail }: RepeatPreviewProps) {
 
   return (
     <View className="gap-2">
-      <Text variant="secondary" color="muted">
-        {t('repeat.preview.summary', {
-          count: slots.length,
-          date: formatShortDate(dates.at(-1) ?? slot.date),
-        })}
-      </Text>
+      <View className="flex-row items-center gap-2">
+        <Text variant="secondary" color="muted" className="flex-1">
+          {t('repeat.preview.summary', {
+            count: slots.length,
+            date: formatShortDate(dates.at(-1) ?? slot.date),
+          })}
+        </Text>
+        {visibleDates.length < dates.length && (
+          <Pressable
+            role="button"
+            onPress={() => setIsExpanded(true)}
+            className="-my-2 min-h-11 justify-center active:opacity-60"
+          >
+            <Text variant="secondary" isBold color="accentText">
+              {t('repeat.preview.showAll')}
+            </Text>
+          </Pressable>
+        )}
+      </View>
       {slots.length > 1 && (
         <View className="flex-row flex-wrap gap-1.5">
           {visibleDates.map((date) => (
@@ -67,14 +79,6 @@ function PlannedDates({ recordId, slot, detail }: RepeatPreviewProps) {
         </View>
       )}
       <OverlapNotice overlaps={overlaps} shownDate={slot.date} />
-      {visibleDates.length < dates.length && (
-        <Button
-          variant="text"
-          label={t('repeat.preview.showAll', { count: slots.length })}
-          onPress={() => setIsExpanded(true)}
-          className="-my-1"
-        />
-      )}
     </View>
   );
 }

@@ -32,8 +32,5 @@ const reservationApi = baseApi.injectEndpoints({
   }),
 });
 
-export const {
-  useGetReservationFormQuery,
-  useLazyListLastServicesQuery,
-  useSaveReservationMutation,
-} = reservationApi;
+export const { useGetReservationFormQuery, useListLastServicesQuery, useSaveReservationMutation } =
+  reservationApi;

@@ -10,14 +10,14 @@ export const repeat = {
   everyWeeks: 'Every {{weekCount}} weeks',
   everyMonth: 'Every month',
   ends: 'Ends',
-  endTypes: { count: 'After a number of times', date: 'On a date' },
+  endTypes: { count: 'After a count', date: 'On a date' },
   count: 'Number of times',
   endDate: 'Last date',
   preview: {
     summary_one: 'The last date of this repeat',
     summary_other: '{{count}} dates, until {{date}}',
     overlappingDate: '{{date}}, overlaps',
-    showAll: 'Show all {{count}}',
+    showAll: 'Show all',
   },
   errors: {
     count: 'Repeat {{min}} to {{max}} times, which is up to 2 years ahead',

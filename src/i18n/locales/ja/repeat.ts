@@ -18,7 +18,7 @@ export const repeat: Translation<typeof english> = {
   preview: {
     summary_other: '{{date}}まで、{{count}}回',
     overlappingDate: '{{date}}、重なりあり',
-    showAll: '{{count}}回すべて表示',
+    showAll: 'すべて表示',
   },
   errors: {
     count: '回数は{{min}}〜{{max}}回（2年先まで）で指定してください',
