@@ -50,7 +50,7 @@ describe('Blocked time', () => {
     await renderApp({ url: NEW_BLOCKED_TIME_URL });
     await tap('Day off');
 
-    fireEvent(screen.getByRole('switch', { name: 'All day' }), 'valueChange', false);
+    fireEvent(screen.getByLabelText('All day'), 'valueChange', false);
     await waitUntilIdle();
 
     expect(screen.getByRole('button', { name: 'Start, 12:00' })).toBeOnTheScreen();
