@@ -2,7 +2,7 @@ import { countDaysBetween, shiftDateByDays, shiftDateByMonths, type LocalDate } 
 import { encodeValidationMessage } from './validation';
 
 export const MAX_WEEK_INTERVAL = 8;
-export const MIN_OCCURRENCE_COUNT = 2;
+const MIN_OCCURRENCE_COUNT = 2;
 const MAX_REPEAT_MONTH_COUNT = 24;
 const DAYS_PER_UNIT = { week: 7, month: 365.25 / 12 };
 

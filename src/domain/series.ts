@@ -31,7 +31,7 @@ export interface OccurrenceDetail<Item extends Occurrence = Occurrence> {
   following: Item[];
 }
 
-export interface SeriesPlan<Item> {
+interface SeriesPlan<Item> {
   /** The pattern of a series to create, the stored series, or null for none. */
   series: SeriesPattern | 'stored' | null;
   /** The following occurrences that remain, on their new dates. */
