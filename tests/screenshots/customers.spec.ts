@@ -20,9 +20,14 @@ defineScene(
     const searchField = page.getByRole('searchbox');
     await page.getByRole('button', { name: t('followUp.title') }).waitFor();
     await capture('customer-list');
-    await searchField.fill(language === 'en' ? 'ash' : 'あっしゅ');
+    await searchField.fill(language === 'en' ? 'beige' : 'べーじゅ');
+    await page
+      .getByText(t('customer.search.chartSource', { date: '' }))
+      .first()
+      .waitFor();
     await capture('customer-search');
     await searchField.fill('zzz');
+    await page.getByText(t('customer.noResults.title')).waitFor();
     await capture('customer-search-no-results');
     await searchField.fill('');
     await tap('VIP', 'checkbox');

@@ -29,16 +29,17 @@ export function SearchMatchText({ match }: { match: SearchMatch }) {
   }
 
   return (
-    <Text variant="secondary" numberOfLines={2}>
-      <Text variant="secondary" color="muted">
+    <>
+      <Text variant="caption" color="muted" numberOfLines={1}>
         {getSourceLabel()}
-        {' · '}
       </Text>
-      {before}
-      <Text variant="secondary" isBold color="accentText" className="bg-accentTint">
-        {matched}
+      <Text variant="secondary" numberOfLines={1}>
+        {before}
+        <Text variant="secondary" isBold color="accentText" className="bg-accentTint">
+          {matched}
+        </Text>
+        {after}
       </Text>
-      {after}
-    </Text>
+    </>
   );
 }

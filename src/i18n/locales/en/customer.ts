@@ -31,11 +31,11 @@ export const customer = {
     label: 'Search customers',
     placeholder: 'Name, phone, chart text…',
     searchingCharts: 'Searching charts…',
-    chartSource: 'Chart {{date}}',
+    chartSource: 'Chart · {{date}}',
   },
   noResults: {
     title: 'No one found',
-    searchMessage: 'No profile or chart matches. Try fewer or shorter words.',
+    searchMessage: 'Nothing in profiles or charts. Try fewer words.',
     tagMessage: 'No customer with the selected tags matches.',
     add: 'Add as a new customer',
     clearTags: 'Clear the tag filter',

@@ -34,7 +34,7 @@ export const customer: Translation<typeof english> = {
     label: '顧客を検索',
     placeholder: '名前・電話番号・カルテの内容',
     searchingCharts: 'カルテを検索中…',
-    chartSource: 'カルテ {{date}}',
+    chartSource: 'カルテ・{{date}}',
   },
   noResults: {
     title: '見つかりませんでした',

@@ -3,7 +3,7 @@ import type { followUp as english } from '../en/followUp';
 
 export const followUp: Translation<typeof english> = {
   title: 'フォローアップ',
-  hint: 'ご無沙汰のお客様と今月の誕生日',
+  hint: 'ご無沙汰・今月の誕生日',
   summary: 'ご無沙汰 {{overdueCount}}・誕生日 {{birthdayCount}}',
   tabs: { overdue: 'ご無沙汰', birthdays: '今月の誕生日' },
   overdue: {
