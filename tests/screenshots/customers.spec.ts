@@ -99,3 +99,29 @@ defineScene(
     await capture('follow-up-birthdays');
   },
 );
+
+defineScene(
+  'large spend',
+  { url: '/customer/edit' },
+  async ({ page, language, t, tap, capture }) => {
+    await page.getByLabel(t('customer.fields.name'), { exact: true }).fill(LONG_NAMES[language]);
+    await tap(t('common.save'));
+    await page.getByText(t('customer.detail.noCharts.title')).waitFor();
+    const customerUrl = page.url();
+    await page.goto('/sale');
+    await tap(t('sale.form.chooseCustomer'));
+    await tap(LONG_NAMES[language]);
+    await tap(t('sale.lines.add'));
+    await tap(t('sale.lines.freeText'));
+    await page
+      .getByLabel(t('sale.lines.name'), { exact: true })
+      .fill(LONG_NAMES[language].slice(0, 40));
+    await page.getByLabel(t('sale.lines.unitPrice')).fill('9999999');
+    await page.getByRole('button', { name: t('common.add'), exact: true }).click();
+    await tap(t('sale.form.save', { total: '¥9,999,999' }));
+    await page.getByText(t('sale.bookNextVisit')).waitFor();
+    await page.goto(customerUrl);
+    await tap(t('customer.detail.tabs.history'), 'radio');
+    await capture('customer-large-spend');
+  },
+);
