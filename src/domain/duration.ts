@@ -1,4 +1,4 @@
-export interface RoundedDuration {
+interface RoundedDuration {
   unit: 'day' | 'week' | 'month' | 'year';
   count: number;
 }

@@ -4,7 +4,7 @@ import { containsTerm } from './search';
 const MAX_LEADING_LENGTH = 8;
 const MAX_TRAILING_LENGTH = 60;
 
-export interface SearchExcerpt {
+interface SearchExcerpt {
   before: string;
   matched: string;
   after: string;
