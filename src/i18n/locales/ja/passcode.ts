@@ -12,11 +12,15 @@ export const passcode: Translation<typeof english> = {
     'パスコードがオンの間は、リマインダーにお客様の名前を表示せず、アプリの切り替え画面でも内容を隠します。',
   forgetWarning:
     'パスコードを忘れるとアプリの再インストールが必要になり、バックアップしていないデータは失われます。',
-  actions: { set: 'パスコードを設定', change: 'パスコードを変更', remove: 'パスコードを解除' },
+  actions: {
+    set: 'パスコードを設定',
+    change: 'パスコードを変更',
+    remove: 'パスコードをオフにする',
+  },
   results: {
     set: 'パスコードを設定しました',
     change: 'パスコードを変更しました',
-    remove: 'パスコードを解除しました',
+    remove: 'パスコードをオフにしました',
   },
   prompts: {
     unlock: 'パスコードを入力',
