@@ -20,7 +20,7 @@ export type SubscriptionStatus = z.infer<typeof subscriptionStatusSchema>;
 
 export const FREE_STATUS: SubscriptionStatus = { isSubscriber: false, expiresAt: null };
 
-export type SubscriptionState = 'free' | 'active' | 'lapsed';
+type SubscriptionState = 'free' | 'active' | 'lapsed';
 
 export function getSubscriptionState(status: SubscriptionStatus): SubscriptionState {
   if (status.isSubscriber) return 'active';

@@ -11,6 +11,7 @@ import {
   type PasscodeAttempts,
   type PasscodeSettings,
 } from '@/domain/passcode';
+import { encodeUtf8 } from '@/domain/utf8';
 
 import { defineStoredValue } from './storedValue';
 
@@ -40,9 +41,7 @@ function toSettings(record: PasscodeRecord | null): PasscodeSettings {
 }
 
 function hashPasscode({ cryptography }: Adapters, passcode: string, salt: string) {
-  // A UUID and digits are ASCII, so each character is one byte.
-  const bytes = Uint8Array.from(`${salt}:${passcode}`, (character) => character.charCodeAt(0));
-  return cryptography.computeSha256(bytes);
+  return cryptography.computeSha256(encodeUtf8(`${salt}:${passcode}`));
 }
 
 /** Rejects when secure storage is unavailable, which must not be taken for "no passcode". */
