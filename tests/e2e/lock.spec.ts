@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { openApp } from './support/openApp';
-import { enterPasscode } from './support/passcode';
+import { buildPasscodeEntries, enterPasscode } from './support/passcode';
 
 /** react-native-web derives AppState from the document's visibility. */
 function setVisibility(page, visibilityState) {
@@ -12,12 +12,8 @@ function setVisibility(page, visibilityState) {
 }
 
 test('the lock covers an open sheet, which is still open after unlocking', async ({ page }) => {
-  await openApp(page, { url: '/other', isSubscriber: true });
-  await page.getByRole('button', { name: 'Passcode Off' }).click();
-  await page.getByRole('button', { name: 'Set passcode' }).click();
+  await openApp(page, { url: '/other', storage: await buildPasscodeEntries('1234') });
   await enterPasscode(page, '1234');
-  await enterPasscode(page, '1234');
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByRole('button', { name: /^Theme/ }).click();
   const darkOption = page.getByRole('radio', { name: 'Dark' });
   await expect(darkOption).toBeInViewport();

@@ -6,7 +6,7 @@ import { setBiometricsEnabled } from '@/services/passcode';
 import { advanceTime, enterText, tap, waitUntilIdle } from '@tests/support/actions';
 import { setAppState, suspendApp } from '@tests/support/appState';
 import { enterPasscode, enterWrongPasscodes } from '@tests/support/passcode';
-import { addProduct } from '@tests/support/records';
+import { addProduct, addReservation } from '@tests/support/records';
 import { renderApp } from '@tests/support/renderApp';
 import { addPasscode } from '@tests/support/secureItems';
 
@@ -184,6 +184,17 @@ describe('the lock after the background', () => {
   });
 
   if (Platform.OS === 'android') {
+    it('closes the native date picker, which would stay in front of it', async () => {
+      const arrange = ({ database }) => addReservation(database, { id: 'reservation-1' });
+      await renderUnlockedApp({ url: '/reservation?id=reservation-1', arrange });
+      await tap(/^Date, /);
+      expect(screen.getByTestId('date-time-picker')).toBeOnTheScreen();
+
+      await suspendApp(60_000);
+
+      expect(screen.queryByTestId('date-time-picker', { includeHiddenElements: true })).toBeNull();
+    });
+
     it('leaves the app on the back button', async () => {
       await renderUnlockedApp();
       const addListener = jest.spyOn(BackHandler, 'addEventListener');

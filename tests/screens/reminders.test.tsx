@@ -1,10 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { deleteReservations } from '@/db/reservationRepository';
 import { answerDialog, enterText, pickDateTime, tap, waitUntilIdle } from '@tests/support/actions';
 import { suspendApp } from '@tests/support/appState';
 import { enterPasscode } from '@tests/support/passcode';
 import { addCustomer, addReservation } from '@tests/support/records';
 import { renderApp } from '@tests/support/renderApp';
+import { renderBackupApp } from '@tests/support/renderBackupApp';
 import { listStoredReservations } from '@tests/support/reservations';
 import { addPasscode } from '@tests/support/secureItems';
 
@@ -152,6 +154,28 @@ describe('the schedule on the device', () => {
     await answerDialog('Delete');
 
     expect(notifier.cancelledIds).toEqual([RESERVATION_ID]);
+  });
+
+  it('follows a restore', async () => {
+    const { adapters } = await renderBackupApp({
+      async arrange({ database, backUp }) {
+        await addReservation(database, {
+          id: RESERVATION_ID,
+          date: '2027-01-15',
+          reminderMinutes: 60,
+        });
+        await backUp();
+        await deleteReservations(database, [RESERVATION_ID]);
+        await addReservation(database, { date: '2027-01-16', reminderMinutes: 60 });
+      },
+    });
+
+    await tap(/^Restore, /);
+    await answerDialog('Restore');
+    await screen.findByText('Restore complete');
+    await waitUntilIdle();
+
+    expect(await adapters.notifier.listScheduledIds()).toEqual([RESERVATION_ID]);
   });
 
   it('follows the language', async () => {
