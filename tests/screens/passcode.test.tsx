@@ -28,7 +28,7 @@ async function openSettingsAfterLapse() {
 }
 
 async function turnOnBiometrics() {
-  fireEvent(screen.getByRole('switch', { name: 'Unlock with Face ID' }), 'valueChange', true);
+  fireEvent(screen.getByLabelText('Unlock with Face ID'), 'valueChange', true);
   await waitUntilIdle();
 }
 
@@ -133,6 +133,7 @@ describe('turning on biometric unlock', () => {
 
     await turnOnBiometrics();
 
-    expect(screen.getByRole('switch', { name: 'Unlock with Face ID' })).not.toBeChecked();
+    expect(screen.getByText(/^Could not confirm that it is you/)).toBeOnTheScreen();
+    expect((await readPasscodeSettings(adapters)).isBiometricsEnabled).toBe(false);
   });
 });
