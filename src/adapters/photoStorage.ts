@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-export interface StoredPhoto {
+interface StoredPhoto {
   hash: string;
   modifiedAtMs: number;
 }

@@ -1,4 +1,4 @@
-export const MAX_PHOTO_EDGE = 1600;
+const MAX_PHOTO_EDGE = 1600;
 export const TARGET_PHOTO_SIZE_BYTES = 300_000;
 
 /** JPEG qualities to try in order, until one meets TARGET_PHOTO_SIZE_BYTES. */

@@ -35,15 +35,11 @@ export interface TagWithCount extends Tag {
   customerCount: number;
 }
 
-export function findTagByName(tags: Tag[], name: string): Tag | undefined {
-  return tags.find((tag) => isSameLabel(tag.name, name));
-}
-
 /** Rejects a name that one of `otherTags` has. */
 export function createTagFormSchema(otherTags: Tag[]) {
   return z.object({
     name: createRequiredTextSchema(MAX_TAG_NAME_LENGTH).refine(
-      (name) => findTagByName(otherTags, name) === undefined,
+      (name) => !otherTags.some((tag) => isSameLabel(tag.name, name)),
       encodeValidationMessage('tag.duplicateName'),
     ),
     color: z.string(),

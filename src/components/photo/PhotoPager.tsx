@@ -20,24 +20,27 @@ export function PhotoPager({ hashes, index, onIndexChange }: PhotoPagerProps) {
   const { width, height: windowHeight } = useWindowDimensions();
   const [height, setHeight] = useState(windowHeight);
   const [zoomedIndex, setZoomedIndex] = useState<number>();
-  const offsetX = useSharedValue(-index * width);
+  // A fractional page index, which stays valid when the window's width changes.
+  const position = useSharedValue(index);
   const pageCount = hashes.length;
 
   if (zoomedIndex !== undefined && zoomedIndex !== index) setZoomedIndex(undefined);
-  useEffect(() => offsetX.set(withTiming(-index * width)), [offsetX, index, width]);
+  useEffect(() => position.set(withTiming(index)), [position, index]);
 
   const swipe = Gesture.Pan()
     .withTestId('photo-swipe')
     .enabled(zoomedIndex === undefined)
     .maxPointers(1)
     .activeOffsetX([-10, 10])
-    .onChange(({ changeX }) => offsetX.set(offsetX.get() + changeX))
+    .onChange(({ changeX }) => position.set(position.get() - changeX / width))
     .onEnd((event, isCompleted) => {
       const nextIndex = isCompleted ? getIndexAfterSwipe(event, index, pageCount, width) : index;
-      offsetX.set(withTiming(-nextIndex * width));
+      position.set(withTiming(nextIndex));
       scheduleOnRN(onIndexChange, nextIndex);
     });
-  const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
+  const rowStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: -position.get() * width }],
+  }));
 
   return (
     <GestureDetector gesture={swipe}>

@@ -1,18 +1,18 @@
 import type { Size } from '@/domain/photo';
 
-export const MAX_SCALE = 5;
+const MAX_SCALE = 5;
 export const DOUBLE_TAP_SCALE = 2.5;
 
 // A swipe counts as far as it would travel in this time after release.
 const PROJECTION_SECONDS = 0.2;
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
 
 /** A scale about the viewport's centre, followed by a translation. */
-export interface Transform extends Point {
+interface Transform extends Point {
   scale: number;
 }
 
