@@ -3,7 +3,7 @@ import { FIRST_LUNAR_MONTH, LUNAR_MONTH_CODES, ROKUYO_RANGE } from './rokuyoTabl
 
 /** Indexed by (lunar month + lunar day) mod 6. */
 const ROKUYO_CYCLE = ['taian', 'shakko', 'sensho', 'tomobiki', 'senbu', 'butsumetsu'] as const;
-export type Rokuyo = (typeof ROKUYO_CYCLE)[number];
+type Rokuyo = (typeof ROKUYO_CYCLE)[number];
 
 const MEAN_LUNAR_MONTH_DAYS = 29.53059;
 

@@ -2,8 +2,8 @@ import { expect } from '@playwright/test';
 
 import { formatDate } from '@/i18n/formatDate';
 
-import { holdAndDrag, HOUR_HEIGHT } from '../e2e/support/pointer';
 import { defineScene } from './defineScene';
+import { holdAndDrag, HOUR_HEIGHT } from '../e2e/support/pointer';
 
 const NAMES = {
   en: ['Alexandria Catherine Montgomery-Featherstonehaugh of Lincoln', 'Ito Yui'],

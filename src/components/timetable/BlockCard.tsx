@@ -26,7 +26,10 @@ const STATUS_ICONS = {
 } as const;
 
 /** Returns the status, or the first-visit mark of a booked reservation. */
-function useEntryMark(entry: ScheduleEntry): { icon: IconName; text: string } | undefined {
+function useEntryMark(
+  entry: ScheduleEntry,
+  isFullWidth: boolean,
+): { icon: IconName; text: string } | undefined {
   const { t } = useTranslation();
   const { joinDetails } = useScheduleText();
   if (entry.kind === 'blockedTime') return undefined;
@@ -36,7 +39,7 @@ function useEntryMark(entry: ScheduleEntry): { icon: IconName; text: string } | 
   }
   const text = joinDetails([
     t(`common.status.${status}`),
-    status === 'completed' && formatYen(amount),
+    isFullWidth && status === 'completed' && formatYen(amount),
     isFirstVisit && t('calendar.firstVisit'),
   ]);
   return { icon: STATUS_ICONS[status], text };
@@ -52,7 +55,7 @@ interface BlockCardProps {
 export const BlockCard = memo(function BlockCard({ entry, height, isFullWidth }: BlockCardProps) {
   const { colors } = useTheme();
   const { getEntryTitle, formatProducts, joinDetails } = useScheduleText();
-  const mark = useEntryMark(entry);
+  const mark = useEntryMark(entry, isFullWidth);
   const { bar, fill, title, detail } = getEntryColors(entry);
 
   const fontScale = Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE_LIMIT);
