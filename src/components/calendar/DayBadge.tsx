@@ -23,7 +23,7 @@ export function DayBadge({ reservationCount, hasBlockedTime, allDayTitle, isPast
 
   if (reservationCount === 0 && allDayTitle !== null) {
     return (
-      <View className="mt-px max-w-full rounded bg-purpleTint px-1">
+      <View className="mt-px max-w-full rounded bg-purpleTint px-0.5">
         <Text
           color="purple"
           numberOfLines={1}
