@@ -96,7 +96,7 @@ describe('Restore', () => {
 
     await restoreBackup();
 
-    expect(screen.getByRole('heading', { name: 'バックアップ・復元' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'バックアップ/復元' })).toBeOnTheScreen();
   });
 
   it('schedules the restored reminders and cancels the others', async () => {

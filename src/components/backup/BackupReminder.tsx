@@ -35,7 +35,7 @@ function DueBackupNotice({ ageText }: { ageText: string }) {
         tone="danger"
         icon="cloud-alert-outline"
         message={t(`errors.${transfer.errorCode}`)}
-        action={{ label: t('backup.backUpNow'), onPress: backupAction.run }}
+        action={{ label: t('backup.reminderAction'), onPress: backupAction.run }}
       />
     );
   }
@@ -44,7 +44,7 @@ function DueBackupNotice({ ageText }: { ageText: string }) {
       tone="info"
       icon="cloud-upload-outline"
       message={t('backup.lastBackup', { age: ageText })}
-      action={{ label: t('backup.backUpNow'), onPress: backupAction.run }}
+      action={{ label: t('backup.reminderAction'), onPress: backupAction.run }}
     />
   );
 }

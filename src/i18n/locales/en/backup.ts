@@ -1,6 +1,7 @@
 export const backup = {
   title: 'Backup/Restore',
   backUpNow: 'Back up now',
+  reminderAction: 'Back up now',
   restore: 'Restore',
   never: 'Not yet',
   yesterday: 'Yesterday',

@@ -2,14 +2,15 @@ import type { Translation } from '../../translation';
 import type { backup as english } from '../en/backup';
 
 export const backup: Translation<typeof english> = {
-  title: 'バックアップ・復元',
+  title: 'バックアップ/復元',
   backUpNow: '今すぐバックアップ',
+  reminderAction: '今すぐ実行',
   restore: '復元',
   never: '未実施',
   yesterday: '昨日',
   daysAgo: '{{dayCount}}日前',
   dateTime: '{{date}} {{time}}',
-  lastBackup: '前回のバックアップ：{{age}}',
+  lastBackup: '最終バックアップ {{age}}',
   needsPlus: 'バックアップと復元はNajimi Plusの機能です。',
   unavailable: 'バックアップは利用できません',
   intro: {
@@ -47,8 +48,8 @@ export const backup: Translation<typeof english> = {
     needsUpdate: 'アプリの更新が必要',
     loadFailed: '一覧を読み込めませんでした',
     empty: {
-      title: 'バックアップはまだありません',
-      message: 'バックアップするとここに表示されます。',
+      title: 'まだありません',
+      message: '作成するとここに表示されます。',
     },
     retention: '最新の10件と、過去12か月の各月の最後の1件を保管します。',
   },
