@@ -19,7 +19,7 @@ import { createTransfer, readIntactPhoto, type Transfer, type TransferOptions } 
 
 const HASHES_PER_LOOKUP = 2000;
 
-export interface BackupResult {
+interface BackupResult {
   id: string;
   createdAt: string;
   sizeBytes: number;

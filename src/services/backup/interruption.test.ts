@@ -75,7 +75,11 @@ describe.each([
   ['failure', 'rejected'],
   ['kill', 'killed'],
 ])('a %s at each step', (interruption, expectedOutcome) => {
-  beforeEach(() => console.warn.mockImplementation(() => undefined));
+  beforeEach(() => {
+    // A request that a kill stops would leave its timeout pending.
+    jest.useFakeTimers();
+    console.warn.mockImplementation(() => undefined);
+  });
 
   it('of a backup leaves the data unchanged and stores no partial snapshot', async () => {
     const phone = await createPhoneWithData(new InMemoryServer(), 'Local', 'light');

@@ -22,7 +22,7 @@ import type { AppContext } from '../appContext';
 import { activateDatabase, runWithTemporaryDatabase } from '../databaseFiles';
 import { createTransfer, readIntactPhoto, type Transfer, type TransferOptions } from './transfer';
 
-export interface RestoreResult {
+interface RestoreResult {
   preferences: Preferences;
   /** Photos that were already lost when the snapshot was made, and that the phone lacks too. */
   missingPhotoCount: number;
