@@ -1,13 +1,14 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
+import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
@@ -18,6 +19,7 @@ import { Text } from './Text';
 
 const TOP_MARGIN = 24;
 const PADDING = 16;
+const EXIT_ANIMATION = FadeOut.duration(150);
 
 function SheetBackdrop(props: BottomSheetBackdropProps) {
   const { t } = useTranslation();
@@ -32,6 +34,14 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
   );
 }
 
+function SheetHandle() {
+  return (
+    <View className="items-center pb-1 pt-2.5">
+      <View className="h-1 w-10 rounded-full bg-border" />
+    </View>
+  );
+}
+
 interface SheetProps {
   title: string;
   onClose: () => void;
@@ -40,34 +50,17 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/**
- * A bottom sheet that is open for as long as it is mounted. Its children render at the root of the
- * app, outside the screen's navigation and form contexts.
- */
-export function Sheet({ title, onClose, isFullHeight = false, children }: SheetProps) {
+function SheetPanel({ title, onClose, isFullHeight = false, children }: SheetProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - TOP_MARGIN;
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const sheetRef = useRef<BottomSheetModal>(null);
-
-  useAndroidBackButton(onClose);
-  useEffect(() => {
-    Keyboard.dismiss();
-    sheetRef.current?.present();
-  }, []);
-
-  // onDismiss also fires when the exit animation that follows unmounting ends.
-  function handleDismiss() {
-    if (sheetRef.current) onClose();
-  }
 
   return (
-    <BottomSheetModal
-      ref={sheetRef}
-      onDismiss={handleDismiss}
-      stackBehavior="push"
+    <BottomSheet
+      onClose={onClose}
+      enablePanDownToClose
       enableDynamicSizing={!isFullHeight}
       maxDynamicContentSize={maxHeight}
       snapPoints={isFullHeight ? [maxHeight] : undefined}
@@ -98,14 +91,24 @@ export function Sheet({ title, onClose, isFullHeight = false, children }: SheetP
           {children}
         </View>
       </BottomSheetScrollView>
-    </BottomSheetModal>
+    </BottomSheet>
   );
 }
 
-function SheetHandle() {
+/**
+ * A bottom sheet that is open for as long as it is mounted. Its children render at the root of the
+ * screen, outside any context that the screen itself provides.
+ */
+export function Sheet(props: SheetProps) {
+  useAndroidBackButton(props.onClose);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  // BottomSheetModal is not used, because it stays on screen if it is unmounted while it opens.
   return (
-    <View className="items-center pb-1 pt-2.5">
-      <View className="h-1 w-10 rounded-full bg-border" />
-    </View>
+    <Portal>
+      <Animated.View exiting={EXIT_ANIMATION} style={StyleSheet.absoluteFill}>
+        <SheetPanel {...props} />
+      </Animated.View>
+    </Portal>
   );
 }

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -25,14 +24,12 @@ function AppearanceProviders({ children }: { children: ReactNode }) {
   );
 }
 
-/** From front to back, the layers are: dialog, snackbar, sheets, screens. */
+/** From front to back, the layers are: dialog, snackbar, then each screen with its sheets. */
 function OverlayProviders({ children }: { children: ReactNode }) {
   return (
     <PaperThemeProvider>
       <DialogHost>
-        <SnackbarHost>
-          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-        </SnackbarHost>
+        <SnackbarHost>{children}</SnackbarHost>
       </DialogHost>
     </PaperThemeProvider>
   );

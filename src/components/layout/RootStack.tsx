@@ -1,11 +1,15 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { useMemo } from 'react';
+import { Portal } from 'react-native-paper';
 
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { AppEffects } from './AppEffects';
 
-/** No route is a native modal, because a native modal would render above the lock screen. */
+/**
+ * No route is a native modal, because a native modal would render above the lock screen. Each screen
+ * hosts its own portals, so that a screen pushed over it also covers its sheets.
+ */
 export function RootStack() {
   const { scheme, colors } = useTheme();
   const navigationTheme = useMemo(() => {
@@ -15,7 +19,10 @@ export function RootStack() {
 
   return (
     <ThemeProvider value={navigationTheme}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <Portal.Host>{children}</Portal.Host>}
+      />
       <AppEffects />
     </ThemeProvider>
   );
