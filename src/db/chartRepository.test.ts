@@ -1,7 +1,13 @@
 import { createTestContext } from '@tests/support/createTestContext';
 import { addChart, addCustomer } from '@tests/support/records';
 
-import { deleteChart, deleteCustomerCharts, findChart, listCharts, saveChart } from './chartRepository';
+import {
+  deleteChart,
+  deleteCustomerCharts,
+  findChart,
+  listCharts,
+  saveChart,
+} from './chartRepository';
 import { chartSearch } from './schema/charts';
 
 describe('chartRepository', () => {

@@ -7,7 +7,10 @@ function buildValues(chart = {}) {
 
 describe('chartFormSchema', () => {
   it('keeps the filled fields of every template and drops blank ones', () => {
-    const values = buildValues({ template: 'chiro', fields: { formula: 'Ash 8', pain: '0', area: ' ' } });
+    const values = buildValues({
+      template: 'chiro',
+      fields: { formula: 'Ash 8', pain: '0', area: ' ' },
+    });
 
     expect(chartFormSchema.parse(values).fields).toEqual({ formula: 'Ash 8', pain: '0' });
   });
@@ -23,7 +26,9 @@ describe('chartFormSchema', () => {
   });
 
   it('reports overlong text on its field', () => {
-    const { error } = chartFormSchema.safeParse(buildValues({ fields: { menu: 'a'.repeat(2001) } }));
+    const { error } = chartFormSchema.safeParse(
+      buildValues({ fields: { menu: 'a'.repeat(2001) } }),
+    );
 
     expect(error.issues.map(({ path }) => path)).toEqual([['fields', 'menu']]);
   });

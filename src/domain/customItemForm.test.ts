@@ -13,7 +13,10 @@ function buildNewRows(...names) {
 }
 
 function listErrors({ error }) {
-  return error.issues.map(({ path, message }) => [path.join('.'), decodeValidationMessage(message).key]);
+  return error.issues.map(({ path, message }) => [
+    path.join('.'),
+    decodeValidationMessage(message).key,
+  ]);
 }
 
 describe('createCustomItemFormSchema', () => {
@@ -59,6 +62,9 @@ describe('createCustomItemFormSchema', () => {
   it('ignores the choice rows of another type', () => {
     const choiceRows = [{ storedName: 'Wavy', name: 'Curly' }, ...buildNewRows('Curly')];
 
-    expect(parseForm({ type: 'text', choiceRows }).data).toMatchObject({ choices: [], renames: [] });
+    expect(parseForm({ type: 'text', choiceRows }).data).toMatchObject({
+      choices: [],
+      renames: [],
+    });
   });
 });

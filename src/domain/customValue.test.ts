@@ -1,4 +1,8 @@
-import { createCustomValueSchema, createCustomValuesSchema, toCustomFormValues } from './customValue';
+import {
+  createCustomValueSchema,
+  createCustomValuesSchema,
+  toCustomFormValues,
+} from './customValue';
 
 function buildItem(id, type, active = true) {
   return { id, label: id, type, choices: [], order: 0, active };
@@ -38,7 +42,11 @@ describe('createCustomValueSchema', () => {
 
 describe('createCustomValuesSchema', () => {
   it('returns the stored values for an unchanged form', () => {
-    const items = [buildItem('size', 'number'), buildItem('consent', 'yesno'), buildItem('job', 'text')];
+    const items = [
+      buildItem('size', 'number'),
+      buildItem('consent', 'yesno'),
+      buildItem('job', 'text'),
+    ];
     const storedValues = { size: 0, consent: false };
 
     const formValues = toCustomFormValues(items, storedValues);

@@ -7,7 +7,10 @@ describe('limitPhotoSize', () => {
     [800, 600, 800, 600],
     [20_000, 4, 1600, 1],
   ])('scales %i × %i to %i × %i', (width, height, expectedWidth, expectedHeight) => {
-    expect(limitPhotoSize({ width, height })).toEqual({ width: expectedWidth, height: expectedHeight });
+    expect(limitPhotoSize({ width, height })).toEqual({
+      width: expectedWidth,
+      height: expectedHeight,
+    });
   });
 });
 

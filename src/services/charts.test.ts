@@ -19,7 +19,15 @@ describe('the charts of a deleted customer', () => {
   });
 
   it('cannot be saved', async () => {
-    const input = { id: 'chart', customerId, date: TODAY, template: 'free', fields: {}, body: 'text', photoHashes: [] };
+    const input = {
+      id: 'chart',
+      customerId,
+      date: TODAY,
+      template: 'free',
+      fields: {},
+      body: 'text',
+      photoHashes: [],
+    };
 
     await expect(saveCustomerChart(context, input)).rejects.toMatchObject({ code: 'notFound' });
   });

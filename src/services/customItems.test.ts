@@ -25,7 +25,8 @@ describe('saveCustomItemWithValues', () => {
     }
     const readValue = async (id) => (await findCustomer(context.database, id)).custom[item.id];
     return {
-      saveChanges: (changes) => saveCustomItemWithValues(context, { ...item, renames: [], ...changes }),
+      saveChanges: (changes) =>
+        saveCustomItemWithValues(context, { ...item, renames: [], ...changes }),
       readValues: () => Promise.all(customerIds.map(readValue)),
     };
   }
@@ -35,7 +36,10 @@ describe('saveCustomItemWithValues', () => {
 
     await saveChanges({ id: 'new', label: 'Second' });
 
-    expect(await listCustomItems(context.database)).toMatchObject([{ label: 'First' }, { label: 'Second', order: 8 }]);
+    expect(await listCustomItems(context.database)).toMatchObject([
+      { label: 'First' },
+      { label: 'Second', order: 8 },
+    ]);
   });
 
   it('carries the values of a renamed choice along', async () => {
@@ -73,7 +77,9 @@ describe('saveCustomItemWithValues', () => {
 
     await saveChanges({ renames: [{ from: 'Wavy', to: 'Curly' }] });
 
-    expect(await context.database.select().from(customerSearch)).toMatchObject([{ profile: 'satohana\ncurly' }]);
+    expect(await context.database.select().from(customerSearch)).toMatchObject([
+      { profile: 'satohana\ncurly' },
+    ]);
   });
 
   it('rolls a rename back when the search text cannot be written', async () => {
@@ -112,7 +118,9 @@ describe('saveCustomItemWithValues', () => {
   it('rejects a type that cannot hold the values', async () => {
     const { saveChanges } = await arrangeItem({}, ['curly']);
 
-    await expect(saveChanges({ type: 'number' })).rejects.toThrow(/text cannot be converted to number/);
+    await expect(saveChanges({ type: 'number' })).rejects.toThrow(
+      /text cannot be converted to number/,
+    );
   });
 
   it('accepts any type for an item without values', async () => {

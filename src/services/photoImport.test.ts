@@ -50,7 +50,10 @@ describe('recoverPendingPhotos', () => {
   it('returns the form and the photos of an interrupted selection', async () => {
     await interruptPicking(['a.jpg']);
 
-    expect(await recoverPendingPhotos(context)).toEqual({ formRoute: FORM_ROUTE, hashes: [expect.any(String)] });
+    expect(await recoverPendingPhotos(context)).toEqual({
+      formRoute: FORM_ROUTE,
+      hashes: [expect.any(String)],
+    });
   });
 
   it('returns null when the interrupted selection was cancelled', async () => {

@@ -13,14 +13,21 @@ const VIEWPORTS = [
 ];
 
 // These rules concern a web page's structure and keyboard scrolling, which a phone screen lacks.
-const WEB_ONLY_RULES = ['region', 'landmark-one-main', 'page-has-heading-one', 'scrollable-region-focusable'];
+const WEB_ONLY_RULES = [
+  'region',
+  'landmark-one-main',
+  'page-has-heading-one',
+  'scrollable-region-focusable',
+];
 
 async function listAccessibilityViolations(page) {
   const { violations } = await new AxeBuilder({ page })
     .exclude('[data-testid=developer-menu]')
     .disableRules(WEB_ONLY_RULES)
     .analyze();
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+  );
 }
 
 async function captureVariants(page, filePrefix) {
@@ -35,7 +42,9 @@ async function captureVariants(page, filePrefix) {
       });
     }
     await page.setViewportSize(VIEWPORTS[0]);
-    expect.soft(await listAccessibilityViolations(page), `${filePrefix}.${colorScheme}`).toEqual([]);
+    expect
+      .soft(await listAccessibilityViolations(page), `${filePrefix}.${colorScheme}`)
+      .toEqual([]);
   }
 }
 

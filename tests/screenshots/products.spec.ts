@@ -1,6 +1,8 @@
 import { defineScene } from './defineScene';
 
-defineScene('product list', { url: '/products', shop: 'sample' }, ({ capture }) => capture('product-list'));
+defineScene('product list', { url: '/products', shop: 'sample' }, ({ capture }) =>
+  capture('product-list'),
+);
 
 defineScene('new product', { url: '/products' }, async ({ page, t, tap, capture }) => {
   await capture('product-list-empty');

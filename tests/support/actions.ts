@@ -15,7 +15,7 @@ export async function waitUntilIdle() {
   for (let frameIndex = 0; frameIndex < IDLE_FRAME_COUNT; frameIndex++) await advanceTime(FRAME_MS);
 }
 
-export async function tapElement(element) {
+async function tapElement(element) {
   tapCount += 1;
   fireEvent.press(element);
   await waitUntilIdle();

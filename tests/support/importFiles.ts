@@ -15,7 +15,7 @@ export function encodeShiftJis(text) {
 }
 
 /** Reads `content`, which is text or bytes, with the automatic mapping. */
-export function buildImportSource(content, customItems = []) {
+function buildImportSource(content, customItems = []) {
   const { sheet } = readSheet(typeof content === 'string' ? encodeUtf8(content) : content);
   const columns = suggestColumns(sheet, customItems);
   return { sheet, columns, dateOrder: detectSheetDateOrder(sheet, columns).order };

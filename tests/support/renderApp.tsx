@@ -11,8 +11,8 @@ import { TestDateTimePicker } from './TestDateTimePicker';
 /** Thursday, January 14, 2027 at 12:00. */
 const DEFAULT_NOW = new Date(2027, 0, 14, 12, 0);
 
-/** Starts the app on the storage in `adapters`. After `screen.unmount()`, this is a restart. */
-export async function launchApp(adapters, initialUrl = '/') {
+/** Starts the app on the storage in `adapters`. */
+async function launchApp(adapters, initialUrl = '/') {
   const router = renderRouter('src/app', {
     initialUrl,
     wrapper: ({ children }) => <AppLoader adapters={adapters}>{children}</AppLoader>,

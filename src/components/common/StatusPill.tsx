@@ -5,7 +5,7 @@ import type { Tone } from '@/theme/colors';
 
 import { Pill } from './Pill';
 
-export const STATUS_TONES: Record<ReservationStatus, Tone> = {
+const STATUS_TONES: Record<ReservationStatus, Tone> = {
   booked: 'accent',
   completed: 'success',
   cancelled: 'neutral',

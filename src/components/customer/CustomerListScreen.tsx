@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCardSegment } from '@/components/common/Card';
 import { FollowUpRow } from '@/components/followUp/FollowUpRow';
 import { TabHeader, TabTitle } from '@/components/layout/Header';
+import { PagedList } from '@/components/layout/PagedList';
 import { Screen, ScreenScrollView } from '@/components/layout/Screen';
 import { formatInteger } from '@/domain/money';
 import { parseSearchTerms } from '@/domain/search';
@@ -18,7 +19,6 @@ import { useListTagsQuery } from '@/store/api/tagApi';
 import { CustomerListHeader } from './CustomerListHeader';
 import { ChartSearchProgress, NoCustomersState, NoResultsState } from './CustomerListStates';
 import { CustomerRow } from './CustomerRow';
-import { PagedList } from './PagedList';
 import { useTagFilter } from './useTagFilter';
 
 const NO_TAGS: Tag[] = [];

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ChartCard } from '@/components/chart/ChartCard';
 import { Card, ListCardSegment } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
+import { PagedList } from '@/components/layout/PagedList';
 import type { Chart } from '@/domain/chart';
 import type { Customer } from '@/domain/customer';
 import type { CustomerOverview, HistoryEntry } from '@/domain/customerHistory';
@@ -15,7 +16,6 @@ import { useListCustomerHistoryInfiniteQuery } from '@/store/api/customerApi';
 import { CustomerDetailHeader, type CustomerTab } from './CustomerDetailHeader';
 import { CustomerProfile } from './CustomerProfile';
 import { HistoryRow } from './HistoryRow';
-import { PagedList } from './PagedList';
 
 type CustomerRecord = Chart | HistoryEntry;
 

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { Text } from '@/components/common/Text';
-import { PagedList } from '@/components/customer/PagedList';
 import { StackHeader } from '@/components/layout/Header';
+import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { usePagedItems } from '@/hooks/usePagedItems';
 import { useListDuplicatePairsInfiniteQuery } from '@/store/api/mergeApi';

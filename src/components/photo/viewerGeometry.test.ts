@@ -1,11 +1,20 @@
-import { clampTranslation, getIndexAfterSwipe, IDENTITY_TRANSFORM, zoomAtPoint } from './viewerGeometry';
+import {
+  clampTranslation,
+  getIndexAfterSwipe,
+  IDENTITY_TRANSFORM,
+  zoomAtPoint,
+} from './viewerGeometry';
 
 const VIEWPORT = { width: 400, height: 800 };
 const CENTER = { x: 200, y: 400 };
 
 describe('zoomAtPoint', () => {
   it('keeps the point under the fingers in position', () => {
-    expect(zoomAtPoint(IDENTITY_TRANSFORM, 2, { x: 300, y: 350 }, VIEWPORT)).toEqual({ scale: 2, x: -100, y: 50 });
+    expect(zoomAtPoint(IDENTITY_TRANSFORM, 2, { x: 300, y: 350 }, VIEWPORT)).toEqual({
+      scale: 2,
+      x: -100,
+      y: 50,
+    });
   });
 
   it.each([

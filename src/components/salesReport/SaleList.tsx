@@ -7,7 +7,7 @@ import { ListCardSegment } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { SectionTitle } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
-import { PagedList } from '@/components/customer/PagedList';
+import { PagedList } from '@/components/layout/PagedList';
 import { formatYen } from '@/domain/money';
 import { getPeriodRange, type SalesPeriod } from '@/domain/salesPeriod';
 import type { SaleListItem } from '@/domain/salesReport';

@@ -97,7 +97,7 @@ function parseUnambiguousDate(text: string): Birthday | undefined {
 }
 
 /** Returns what `text` means in each order; a reading is undefined when it is not a real date. */
-export function listDateReadings(text: string): Record<DateOrder, Birthday | undefined> {
+function listDateReadings(text: string): Record<DateOrder, Birthday | undefined> {
   const normalizedText = normalizeDateText(text);
   const yearLast = matchGroups(YEAR_LAST_PATTERN, normalizedText);
   if (yearLast) {

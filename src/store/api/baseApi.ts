@@ -23,7 +23,7 @@ export const DATABASE_TAGS = [
 
 export const baseApi = createApi({
   baseQuery: fakeBaseQuery<ApiError>(),
-  tagTypes: [...DATABASE_TAGS, 'Subscription', 'Passcode', 'Session', 'Snapshot', 'Setup'],
+  tagTypes: [...DATABASE_TAGS, 'Setup'],
   endpoints: () => ({}),
 });
 

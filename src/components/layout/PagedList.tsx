@@ -2,8 +2,9 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useEffect, useRef, type ReactElement } from 'react';
 
 import { QueryState } from '@/components/common/QueryState';
-import { useContentPadding } from '@/components/layout/Screen';
 import type { PagedItems } from '@/hooks/usePagedItems';
+
+import { useContentPadding } from './Screen';
 
 const NO_ITEMS: never[] = [];
 
