@@ -6,7 +6,7 @@ import { createI18n } from '@/i18n/i18n';
 import { openApp } from '../e2e/support/openApp';
 
 const OUTPUT_DIRECTORY = 'screenshots';
-const ANIMATION_DURATION_MS = 500;
+const LAYOUT_DELAY_MS = 500;
 const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 320, height: 640 },
@@ -35,7 +35,7 @@ async function captureVariants(page, filePrefix) {
     await page.emulateMedia({ colorScheme });
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
       await page.screenshot({
         path: `${OUTPUT_DIRECTORY}/${filePrefix}.${colorScheme}.${viewport.width}.png`,
         style: '[data-testid=developer-menu] { display: none }',
@@ -55,6 +55,7 @@ async function captureVariants(page, filePrefix) {
 export function defineScene(title, options, steps) {
   for (const language of ['en', 'ja']) {
     test(`${title} (${language})`, async ({ page }) => {
+      await page.emulateMedia({ reducedMotion: 'reduce' });
       await openApp(page, { ...options, language });
       await steps({
         page,

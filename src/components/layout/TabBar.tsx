@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import { Icon } from '@/components/common/Icon';
@@ -27,12 +27,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { width } = useWindowDimensions();
   const height = BAR_HEIGHT + insets.bottom;
   const activeTab = TABS[state.index] ?? TABS[0];
-  const activeCenterX = ((state.index + 0.5) * width) / TABS.length;
   const notchedEdge = buildNotchedEdge(width);
+
+  const { index } = state;
+  const tabWidth = width / TABS.length;
+  const animatedIndex = useDerivedValue(() => withSpring(index, SPRING));
 
   // The notch and the bubble slide together on a strip twice as wide as the screen.
   const stripStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withSpring(activeCenterX - width, SPRING) }],
+    transform: [{ translateX: (animatedIndex.get() + 0.5) * tabWidth - width }],
   }));
 
   return (
