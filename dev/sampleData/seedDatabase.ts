@@ -14,7 +14,8 @@ import { buildChartSearchRow } from '@/domain/searchText';
 import { addWeeklyDayOff } from './addWeeklyDayOff';
 import { buildCustomer, buildCustomItems, buildProducts, buildTags } from './buildCatalog';
 import { addWorkingDay, createHistoryRows, type HistoryRows } from './buildWorkingDay';
-import { createRandom, type Random } from './random';
+import { createVisitorPicker } from './createVisitorPicker';
+import { createRandom } from './random';
 
 /** `usual` and `large` have about 10,000 and 100,000 each of reservations, sales and charts. */
 export const SHOP_SIZES = {
@@ -38,17 +39,6 @@ export async function insertHistoryRows(transaction: Transaction, rows: HistoryR
   await insertRows(transaction, chartSearch, rows.charts.map(buildChartSearchRow));
 }
 
-/** Draws from a window of regulars that moves through the list as `progress` goes from 0 to 1. */
-function pickCustomerIds(random: Random, customerIds: string[], progress: number, count: number) {
-  const windowSize = Math.min(Math.round(customerIds.length * 0.7), 400);
-  const windowStart = Math.round(progress * (customerIds.length - windowSize));
-  const pickedIds = new Set<string>();
-  while (pickedIds.size < count) {
-    pickedIds.add(random.pickItem(customerIds.slice(windowStart, windowStart + windowSize)));
-  }
-  return [...pickedIds];
-}
-
 /** Fills an empty database with a hair salon's history up to today, and its coming reservations. */
 export async function seedDatabase(database: Database, options: SeedOptions): Promise<void> {
   const { language, pastDayCount, visitsPerDay, chartRatio, seed = 1 } = options;
@@ -61,6 +51,7 @@ export async function seedDatabase(database: Database, options: SeedOptions): Pr
     buildCustomer(random, language, tagRows, customItemRows),
   );
   const customerIds = customers.map(({ id }) => id);
+  const pickVisitors = createVisitorPicker(random, customerIds);
   const dayOffsets = Array.from(
     { length: pastDayCount + FUTURE_DAY_COUNT },
     (_, index) => index - pastDayCount,
@@ -77,12 +68,7 @@ export async function seedDatabase(database: Database, options: SeedOptions): Pr
     const variation = dayOffset === 0 ? 0 : random.nextInteger(-2, 2);
     const visitCount = Math.round((visitsPerDay + variation) * bookedRatio);
     const progress = (dayOffset + pastDayCount) / dayOffsets.length;
-    addWorkingDay(
-      rows,
-      shop,
-      getDate(dayOffset),
-      pickCustomerIds(random, customerIds, progress, visitCount),
-    );
+    addWorkingDay(rows, shop, getDate(dayOffset), pickVisitors(progress, visitCount));
   }
 
   await database.transaction(async (transaction) => {
