@@ -15,6 +15,14 @@ export function listCustomItems(database: Queryable): Promise<CustomItemWithCoun
     .orderBy(customItems.order, sql`${customItems}.rowid`);
 }
 
+export async function listCustomerIdsWithValue(
+  database: Queryable,
+  itemId: string,
+): Promise<string[]> {
+  const rows = await database.select().from(customValues).where(eq(customValues.itemId, itemId));
+  return rows.map(({ customerId }) => customerId);
+}
+
 /** Creates or replaces the item's row. `saveCustomItemWithValues` also updates its values. */
 export async function saveCustomItem(
   database: Queryable,

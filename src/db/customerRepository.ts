@@ -8,6 +8,7 @@ import type { Queryable, Transaction } from './database';
 import { insertRows } from './insertRows';
 import { customers, customerSearch, customerTags, customValues } from './schema/customers';
 import { sales } from './schema/sales';
+import { loadSearchLabels } from './searchLabelRepository';
 
 /** Returns the customers among `customerIds` (at most 32,766), including deleted ones, unordered. */
 export async function listCustomersByIds(
@@ -53,6 +54,15 @@ function toCustomerRow({ tagIds, custom, ...columns }: CustomerInput, updatedAt:
   return { ...columns, sortKey: buildCustomerSortKey(columns), updatedAt };
 }
 
+export async function insertCustomerSearchRows(
+  transaction: Transaction,
+  inputs: CustomerInput[],
+): Promise<void> {
+  const labels = await loadSearchLabels(transaction);
+  const rows = inputs.map((input) => buildCustomerSearchRow(input, labels));
+  await insertRows(transaction, customerSearch, rows);
+}
+
 async function insertDependentRows(transaction: Transaction, inputs: CustomerInput[]) {
   const tagRows = inputs.flatMap(({ id, tagIds }) =>
     tagIds.map((tagId) => ({ customerId: id, tagId })),
@@ -62,7 +72,7 @@ async function insertDependentRows(transaction: Transaction, inputs: CustomerInp
   );
   await insertRows(transaction, customerTags, tagRows);
   await insertRows(transaction, customValues, valueRows);
-  await insertRows(transaction, customerSearch, inputs.map(buildCustomerSearchRow));
+  await insertCustomerSearchRows(transaction, inputs);
 }
 
 async function deleteDependentRows(transaction: Transaction, customerId: string) {

@@ -1,11 +1,9 @@
 import { inArray } from 'drizzle-orm';
 
 import { splitIntoBatches } from '@/domain/collections';
-import { buildCustomerSearchRow } from '@/domain/searchText';
 
-import { listCustomersByIds } from './customerRepository';
+import { insertCustomerSearchRows, listCustomersByIds } from './customerRepository';
 import type { Transaction } from './database';
-import { insertRows } from './insertRows';
 import { customerSearch } from './schema/customers';
 
 const BATCH_SIZE = 500;
@@ -18,6 +16,6 @@ export async function rebuildCustomerSearch(
   for (const batchIds of splitIntoBatches(customerIds, BATCH_SIZE)) {
     const customers = await listCustomersByIds(transaction, batchIds);
     await transaction.delete(customerSearch).where(inArray(customerSearch.customerId, batchIds));
-    await insertRows(transaction, customerSearch, customers.map(buildCustomerSearchRow));
+    await insertCustomerSearchRows(transaction, customers);
   }
 }

@@ -1,8 +1,8 @@
 import { and, count, eq, gt, sql } from 'drizzle-orm';
 
-import { buildChartSearchRow, buildCustomerSearchRow } from '@/domain/searchText';
+import { buildChartSearchRow } from '@/domain/searchText';
 
-import { listCustomersByIds } from './customerRepository';
+import { insertCustomerSearchRows, listCustomersByIds } from './customerRepository';
 import type { Queryable, Transaction } from './database';
 import { insertRows } from './insertRows';
 import { charts, chartSearch } from './schema/charts';
@@ -35,7 +35,7 @@ const indexCustomerPage: IndexPage = async (transaction, previousRowid) => {
     transaction,
     page.map(({ id }) => id),
   );
-  await insertRows(transaction, customerSearch, records.map(buildCustomerSearchRow));
+  await insertCustomerSearchRows(transaction, records);
   return page;
 };
 

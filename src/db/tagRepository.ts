@@ -15,6 +15,11 @@ export function listTags(database: Queryable): Promise<TagWithCount[]> {
     .orderBy(sql`${tags}.rowid`);
 }
 
+export async function listTaggedCustomerIds(database: Queryable, tagId: string): Promise<string[]> {
+  const rows = await database.select().from(customerTags).where(eq(customerTags.tagId, tagId));
+  return rows.map(({ customerId }) => customerId);
+}
+
 /** Creates or replaces the tag. Throws when another tag has the same `name`. */
 export async function saveTag(database: Queryable, { id, name, color }: Tag): Promise<void> {
   await database

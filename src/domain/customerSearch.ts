@@ -2,7 +2,7 @@ import type { Customer } from './customer';
 import type { LocalDate } from './date';
 import type { Preferences } from './preferences';
 import { containsTerm } from './search';
-import { listProfileTexts, type ProfileText } from './searchText';
+import { listProfileTexts, type ProfileText, type SearchLabels } from './searchText';
 
 export type CustomerSort = Preferences['customerSort'];
 
@@ -30,21 +30,30 @@ function excludeNameTerms({ name, nameReading }: Customer, terms: string[]): str
   );
 }
 
-function findProfileText(customer: Customer, term: string): ProfileText | undefined {
-  return listProfileTexts(customer).find(({ text }) => containsTerm(text, term));
+function findProfileText(
+  customer: Customer,
+  term: string,
+  labels: SearchLabels,
+): ProfileText | undefined {
+  return listProfileTexts(customer, labels).find(({ text }) => containsTerm(text, term));
 }
 
 /** Locates the first term that the name and reading lack. */
-export function findProfileMatch(customer: Customer, terms: string[]): SearchMatch | null {
+export function findProfileMatch(
+  customer: Customer,
+  terms: string[],
+  labels: SearchLabels,
+): SearchMatch | null {
   const [term] = excludeNameTerms(customer, terms);
   if (term === undefined) return null;
-  const profileText = findProfileText(customer, term);
+  const profileText = findProfileText(customer, term, labels);
   return profileText ? { ...profileText, term } : null;
 }
 
 export function findTermMissingFromProfile(
   customer: Customer,
   terms: string[],
+  labels: SearchLabels,
 ): string | undefined {
-  return excludeNameTerms(customer, terms).find((term) => !findProfileText(customer, term));
+  return excludeNameTerms(customer, terms).find((term) => !findProfileText(customer, term, labels));
 }

@@ -31,10 +31,13 @@ describe('buildCustomerSortKey', () => {
 });
 
 describe('buildCustomerSearchRow', () => {
-  it('includes every custom value except yes or no', () => {
-    const custom = { hairType: 'Curly', height: 160, isMember: true };
+  it('includes text and number values', () => {
+    const custom = { hairType: 'Curly', height: 160 };
 
-    const row = buildCustomerSearchRow(createCustomerInput({ id: 'id', name: 'Sato', custom }));
+    const row = buildCustomerSearchRow(
+      createCustomerInput({ id: 'id', name: 'Sato', custom }),
+      new Map(),
+    );
 
     expect(row.profile).toBe('sato\ncurly\n160');
   });

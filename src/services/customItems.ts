@@ -1,5 +1,6 @@
 import {
   convertNumberValuesToText,
+  listCustomerIdsWithValue,
   listCustomItems,
   renameChoiceValues,
   saveCustomItem,
@@ -38,5 +39,13 @@ export function saveCustomItemWithValues(
     await saveCustomItem(transaction, { ...item, order });
     const customerIds = await renameChoiceValues(transaction, item.id, renames);
     await rebuildCustomerSearch(transaction, customerIds);
+
+    // The label of a yes-or-no item is part of its customers' search text.
+    if (item.type === 'yesno' && item.label !== storedItem?.label) {
+      await rebuildCustomerSearch(
+        transaction,
+        await listCustomerIdsWithValue(transaction, item.id),
+      );
+    }
   });
 }

@@ -6,11 +6,15 @@ import { addNumberedCustomers, addTaggedCustomers, readAllPages } from '@tests/s
 import { addChart, addCustomer, addCustomItem, addSale, addTag } from '@tests/support/records';
 
 import { FIRST_SEARCH_CURSOR, searchCustomers } from './customerSearch';
+import { saveCustomItemWithValues } from './customItems';
+import { deleteTagAndReindex, saveTagAndReindex } from './tags';
 
+let context;
 let database;
 
 beforeEach(async () => {
-  ({ database } = await createTestContext());
+  context = await createTestContext();
+  ({ database } = context);
 });
 
 function buildFilter(text, options) {
@@ -134,6 +138,54 @@ describe('matching', () => {
     );
 
     expect(await searchNames('bicycle')).toEqual([]);
+  });
+});
+
+describe('a tag name', () => {
+  let tag;
+
+  beforeEach(async () => {
+    tag = await addTag(database, { name: 'Referral' });
+    await addCustomer(database, { tagIds: [tag.id] });
+    await addCustomer(database, { name: 'Ito' });
+  });
+
+  it('finds the tagged customers', async () => {
+    expect(await searchAll('refer')).toMatchObject([
+      { name: 'Sato Hana', match: { source: 'tags', text: 'Referral' } },
+    ]);
+  });
+
+  it('finds them by its new name after a rename', async () => {
+    await saveTagAndReindex(context, { ...tag, name: 'Gold' });
+
+    expect(await searchNames('gold')).toEqual(['Sato Hana']);
+  });
+
+  it('finds nobody after the tag is deleted', async () => {
+    await deleteTagAndReindex(context, tag.id);
+
+    expect(await searchNames('refer')).toEqual([]);
+  });
+});
+
+describe("a yes-or-no item's label", () => {
+  let item;
+
+  beforeEach(async () => {
+    item = await addCustomItem(database, { label: 'Pacemaker', type: 'yesno' });
+    await addCustomer(database, { custom: { [item.id]: true } });
+    await addCustomer(database, { name: 'Ito', custom: { [item.id]: false } });
+  });
+
+  it('finds only the customers with a yes', async () => {
+    expect(await searchNames('pacemaker')).toEqual(['Sato Hana']);
+  });
+
+  it('finds them by its new text after a rename', async () => {
+    await saveCustomItemWithValues(context, { ...item, label: 'Implant', renames: [] });
+
+    expect(await searchNames('implant')).toEqual(['Sato Hana']);
   });
 });
 

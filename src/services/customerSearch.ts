@@ -2,6 +2,7 @@ import { listChartMatchIds, listNewestMatchingCharts } from '@/db/chartSearchRep
 import { listCustomersInOrder } from '@/db/customerRepository';
 import { listProfileMatchIds } from '@/db/customerSearchRepository';
 import type { Queryable } from '@/db/database';
+import { loadSearchLabels } from '@/db/searchLabelRepository';
 import {
   findProfileMatch,
   findTermMissingFromProfile,
@@ -29,9 +30,10 @@ async function searchProfiles(
   offset: number,
 ): Promise<SearchPage> {
   const { items: ids, nextCursor } = await listProfileMatchIds(database, filter, offset);
+  const labels = await loadSearchLabels(database);
   const items = (await listCustomersInOrder(database, ids)).map((customer) => ({
     ...customer,
-    match: findProfileMatch(customer, filter.terms),
+    match: findProfileMatch(customer, filter.terms, labels),
   }));
   if (nextCursor !== null) return { items, nextCursor: { source: 'profiles', offset: nextCursor } };
   return { items, nextCursor: filter.terms.length > 0 ? { source: 'charts', offset: 0 } : null };
@@ -45,9 +47,10 @@ async function searchCharts(
 ): Promise<SearchPage> {
   const { items: ids, nextCursor } = await listChartMatchIds(database, filter, offset, signal);
   const customers = await listCustomersInOrder(database, ids);
+  const labels = await loadSearchLabels(database);
   const requests = customers.map((customer) => ({
     customerId: customer.id,
-    term: findTermMissingFromProfile(customer, filter.terms),
+    term: findTermMissingFromProfile(customer, filter.terms, labels),
   }));
   const charts = await listNewestMatchingCharts(database, requests);
 

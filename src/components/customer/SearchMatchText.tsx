@@ -23,6 +23,8 @@ export function SearchMatchText({ match }: { match: SearchMatch }) {
         return t('customer.search.chartSource', { date: formatShortDate(match.date) });
       case 'customItem':
         return customItems?.find(({ id }) => id === match.itemId)?.label;
+      case 'yesNoItem':
+        return t('customer.form.customItems');
       default:
         return t(`customer.fields.${match.source}`);
     }

@@ -1,5 +1,6 @@
-import { deleteTag, listTags, saveTag } from '@/db/tagRepository';
+import { listTags } from '@/db/tagRepository';
 import type { Tag, TagWithCount } from '@/domain/tag';
+import { deleteTagAndReindex, saveTagAndReindex } from '@/services/tags';
 
 import { baseApi, createQueryFn } from './baseApi';
 
@@ -10,11 +11,11 @@ const tagApi = baseApi.injectEndpoints({
       providesTags: ['Tag', 'Customer'],
     }),
     saveTag: build.mutation<void, Tag>({
-      queryFn: createQueryFn(({ database }, tag) => saveTag(database, tag)),
+      queryFn: createQueryFn(saveTagAndReindex),
       invalidatesTags: ['Tag'],
     }),
     deleteTag: build.mutation<void, string>({
-      queryFn: createQueryFn(({ database }, tagId) => deleteTag(database, tagId)),
+      queryFn: createQueryFn(deleteTagAndReindex),
       invalidatesTags: ['Tag', 'Customer'],
     }),
   }),
