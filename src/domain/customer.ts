@@ -8,13 +8,15 @@ import {
   createRequiredTextSchema,
   createTextSchema,
   encodeValidationMessage,
-  MAX_MEMO_LENGTH,
 } from './validation';
 
 export const GENDERS = ['female', 'male', 'other', 'unset'] as const;
 export type Gender = (typeof GENDERS)[number];
 
 export const MAX_CUSTOMER_NAME_LENGTH = 60;
+// A merge joins two customers' notes, and the result must still be editable and importable. The
+// limit holds three full spreadsheet cells of 32,767 characters.
+const MAX_NOTE_LENGTH = 100_000;
 
 export interface CustomerProfile {
   name: string;
@@ -93,6 +95,6 @@ export const customerProfileSchema = z.object({
   birthday: z.string().refine(isBirthday, encodeValidationMessage('validation.date')).nullable(),
   gender: z.enum(GENDERS),
   address: createOptionalTextSchema(300),
-  memo: createOptionalTextSchema(MAX_MEMO_LENGTH),
-  alertNote: createOptionalTextSchema(500),
+  memo: createOptionalTextSchema(MAX_NOTE_LENGTH),
+  alertNote: createOptionalTextSchema(MAX_NOTE_LENGTH),
 });

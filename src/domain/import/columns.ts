@@ -9,12 +9,19 @@ import { findFieldByHeader, IMPORT_FIELDS, type ImportField } from './headers';
 import { detectDateOrder } from './parseDate';
 import type { Sheet } from './readSheet';
 
+interface CustomItemTarget {
+  kind: 'customItem';
+  /** Null for an item that the import creates. */
+  itemId: string | null;
+  label: string;
+  type: CustomItemType;
+}
+
 export type ColumnTarget =
   | { kind: ImportField }
   /** Appends "header: value" to the memo. */
   | { kind: 'labeledMemo' }
-  /** `itemId` is null for an item that the import creates. */
-  | { kind: 'customItem'; itemId: string | null; label: string; type: CustomItemType };
+  | CustomItemTarget;
 
 export interface ImportColumn {
   index: number;
@@ -41,7 +48,10 @@ function createCustomItemTarget({ id, label, type }: CustomItem): ColumnTarget {
   return { kind: 'customItem', itemId: id, label, type };
 }
 
-function createNewCustomItemTarget(header: string, type: CustomItemType = 'text'): ColumnTarget {
+function createNewCustomItemTarget(
+  header: string,
+  type: CustomItemType = 'text',
+): CustomItemTarget {
   const label = Array.from(header).slice(0, MAX_CUSTOM_ITEM_LABEL_LENGTH).join('');
   return { kind: 'customItem', itemId: null, label, type };
 }
@@ -49,7 +59,8 @@ function createNewCustomItemTarget(header: string, type: CustomItemType = 'text'
 function suggestTarget(header: string, customItems: CustomItem[]): ColumnTarget {
   const [, label, type] = CUSTOM_ITEM_HEADER_PATTERN.exec(header) ?? [];
   if (label !== undefined) {
-    const item = customItems.find((candidate) => formatCustomItemHeader(candidate) === header);
+    // Labels are unique, so an item whose type has changed since the export still takes the column.
+    const item = customItems.find((candidate) => isSameLabel(candidate.label, label));
     return item
       ? createCustomItemTarget(item)
       : createNewCustomItemTarget(label, type as CustomItemType);
@@ -90,7 +101,7 @@ export function listTargetOptions(
   const suggestedTarget = suggestTarget(header, []);
   const newItemTarget =
     suggestedTarget.kind === 'customItem' ? suggestedTarget : createNewCustomItemTarget(header);
-  const isLabelTaken = customItems.some(({ label }) => isSameLabel(label, header));
+  const isLabelTaken = customItems.some(({ label }) => isSameLabel(label, newItemTarget.label));
   return [
     { kind: 'skip' },
     { kind: 'labeledMemo' },

@@ -10,10 +10,9 @@ const FIELD_HEADERS = {
   givenName: '名|氏名 名|first name|given name',
   middleName: 'ミドルネーム|middle name|additional name',
   nameReading:
-    'ふりがな|よみがな|読み仮名|読みがな|よみ|読み|かな|氏名かな|かな氏名|氏名ふりがな|名前かな|名前ふりがな|お名前かな|お名前ふりがな|顧客名かな|reading|name reading|furigana|kana|phonetic name|yomi name',
-  familyNameReading:
-    'せい|姓かな|姓ふりがな|姓よみ|ふりがな 姓|phonetic last name|family name yomi',
-  givenNameReading: 'めい|名かな|名ふりがな|名よみ|ふりがな 名|phonetic first name|given name yomi',
+    'ふりがな|よみがな|読み仮名|読みがな|よみ|読み|かな|reading|name reading|furigana|kana|phonetic name|yomi name',
+  familyNameReading: 'せい|phonetic last name|family name yomi',
+  givenNameReading: 'めい|phonetic first name|given name yomi',
   phone:
     '電話|電話番号|電話番号#|お電話番号|携帯|携帯番号|携帯電話|携帯電話番号|自宅電話|連絡先|tel|tel#|phone|phone#|phone number|phone no|phone # value|telephone|mobile|mobile number|mobile phone|cell|cell phone|home phone',
   email:
@@ -29,7 +28,7 @@ const FIELD_HEADERS = {
   alertNote: '注意事項|注意メモ|アレルギー|禁忌|alert note|alert|allergy|allergies|staff alert',
   tags: 'タグ|ラベル|グループ|tag|tags|labels|groups|group membership',
   lastVisit:
-    '最終来店|最終来店日|前回来店日|最終来院日|最終利用日|last visit|last visit date|last appointment',
+    '最終来店|最終来店日|前回来店日|最終来院|最終来院日|前回来院日|最終利用日|last visit|last visit date|last appointment',
   id: 'najimi id',
   // Bookkeeping of other tools, which means nothing to the owner.
   skip: 'photo|file as|phone # label|phone # type|email # label|email # type|address # label|address # type|square customer id|client id|creation source|instant profile',
@@ -51,12 +50,28 @@ const FIELDS_BY_HEADER = new Map(
   ),
 );
 
-/** Recognizes `header` as a whole, and else without a remark in brackets: "Birthday (y/m/d)". */
+/** Marks a column as the reading of another: 氏名（カナ）, フリガナ 姓. */
+const READING_MARK_PATTERN = /ふりがな|よみがな|かな|よみ/;
+
+const READING_FIELDS_BY_FIELD: Partial<Record<ImportField, ImportField>> = {
+  name: 'nameReading',
+  familyName: 'familyNameReading',
+  givenName: 'givenNameReading',
+};
+
+/**
+ * Recognizes `header` as a whole, else as the reading of a known column, else without a remark in
+ * brackets: "Birthday (y/m/d)".
+ */
 export function findFieldByHeader(header: string): ImportField | undefined {
-  return (
-    FIELDS_BY_HEADER.get(normalizeHeader(header)) ??
-    FIELDS_BY_HEADER.get(normalizeHeader(header.replace(/[(（].*[)）]/, '')))
-  );
+  const normalizedHeader = normalizeHeader(header);
+  const field = FIELDS_BY_HEADER.get(normalizedHeader);
+  if (field) return field;
+
+  const unmarkedField = FIELDS_BY_HEADER.get(normalizedHeader.replace(READING_MARK_PATTERN, ''));
+  if (unmarkedField) return READING_FIELDS_BY_FIELD[unmarkedField];
+
+  return FIELDS_BY_HEADER.get(normalizeHeader(header.replace(/[(（].*[)）]/, '')));
 }
 
 export function countKnownHeaders(cells: string[]): number {

@@ -7,8 +7,14 @@ import { MAX_TAG_NAME_LENGTH } from '../tag';
 import { countCodePoints } from '../validation';
 import type { ImportColumn } from './columns';
 import { NAME_FIELDS, readAddress, READING_FIELDS, readName } from './joinParts';
-import { parseImportedDate, type DateOrder } from './parseDate';
-import { parseCustomValue, parseFullDate, parseGender, restoreLeadingZero } from './parseValues';
+import type { DateOrder } from './parseDate';
+import {
+  parseBirthday,
+  parseCustomValue,
+  parseGender,
+  parsePastDate,
+  restoreLeadingZero,
+} from './parseValues';
 import type { Sheet, SheetRow } from './readSheet';
 import { GOOGLE_VALUE_SEPARATOR, RowReader } from './RowReader';
 
@@ -119,16 +125,15 @@ export function parseRow(
       reader.listCells('email', GOOGLE_VALUE_SEPARATOR),
       (text) => FIELD_SCHEMAS.email.safeParse(text).data,
     ),
-    birthday: reader.readFirstValue(
-      reader.listCells('birthday'),
-      (text) => FIELD_SCHEMAS.birthday.safeParse(parseImportedDate(text, dateOrder)).data,
+    birthday: reader.readFirstValue(reader.listCells('birthday'), (text) =>
+      parseBirthday(text, dateOrder),
     ),
     gender: reader.readFirstValue(reader.listCells('gender'), parseGender) ?? 'unset',
     address: readAddress(reader),
     alertNote: reader.listTexts('alertNote').join('\n'),
   };
   const lastVisitDate = reader.readFirstValue(reader.listCells('lastVisit'), (text) =>
-    parseFullDate(text, dateOrder),
+    parsePastDate(text, dateOrder),
   );
   const tagNames = readTagNames(reader, isExported);
   const customValues = readCustomValues(reader, dateOrder);

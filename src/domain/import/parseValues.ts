@@ -1,9 +1,10 @@
 // Each parser returns undefined for text that it cannot read.
-import { hasBirthYear } from '../birthday';
+import { hasBirthYear, type Birthday } from '../birthday';
+import { birthdayPartsSchema, toBirthdayParts } from '../birthdayForm';
 import type { Gender } from '../customer';
 import type { CustomItemType, CustomValue } from '../customItem';
 import { createCustomValueSchema } from '../customValue';
-import type { LocalDate } from '../date';
+import { getToday, type LocalDate } from '../date';
 import { normalizeSearchText } from '../search';
 import { parseImportedDate, type DateOrder } from './parseDate';
 
@@ -39,9 +40,20 @@ export function restoreLeadingZero(phone: string): string {
   return phone.normalize('NFKC').replace(/^(?:[1-9]\d{8}|[5-9]0\d{8})$/, '0$&');
 }
 
-export function parseFullDate(text: string, order: DateOrder): LocalDate | undefined {
+function parseFullDate(text: string, order: DateOrder): LocalDate | undefined {
   const date = parseImportedDate(text, order);
   return date !== undefined && hasBirthYear(date) ? date : undefined;
+}
+
+export function parsePastDate(text: string, order: DateOrder): LocalDate | undefined {
+  const date = parseFullDate(text, order);
+  return date !== undefined && date <= getToday() ? date : undefined;
+}
+
+/** Accepts what the customer form accepts, so that an imported customer can be saved again. */
+export function parseBirthday(text: string, order: DateOrder): Birthday | undefined {
+  const parts = toBirthdayParts(parseImportedDate(text, order) ?? null);
+  return birthdayPartsSchema.safeParse(parts).data ?? undefined;
 }
 
 export function parseCustomValue(

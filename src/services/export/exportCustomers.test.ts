@@ -9,6 +9,7 @@ import { createTestContext } from '@tests/support/createTestContext';
 import { importFile, parseFile } from '@tests/support/importFiles';
 import { addCustomer, addCustomItem, addTag } from '@tests/support/records';
 
+import { mergeCustomers } from '../mergeCustomers';
 import { exportCustomers } from './exportCustomers';
 
 const TAG_NAMES = ['VIP', 'Tea, green', '* starred', '=tag'];
@@ -131,6 +132,26 @@ describe('exportCustomers', () => {
     );
 
     await fc.assert(property, { numRuns: 20 });
+  });
+
+  it("writes a merged customer's joined notes so that they import again", async () => {
+    const context = await createTestContext();
+    const addWithNotes = (letter) =>
+      addCustomer(context.database, { memo: letter.repeat(32_767), alertNote: letter.repeat(500) });
+    const [first, second] = [await addWithNotes('a'), await addWithNotes('b')];
+    await mergeCustomers(context, {
+      firstId: first.id,
+      secondId: second.id,
+      choices: {},
+      memoNote: null,
+    });
+
+    expect(parseFile(await exportToText(context)).profiles).toMatchObject([
+      {
+        memo: `${first.memo}\n\n${second.memo}`,
+        alertNote: `${first.alertNote}\n${second.alertNote}`,
+      },
+    ]);
   });
 
   it('starts with the byte order mark that Excel needs', async () => {

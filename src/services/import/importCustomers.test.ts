@@ -5,7 +5,13 @@ import { listTags } from '@/db/tagRepository';
 import { createTestContext } from '@tests/support/createTestContext';
 import { failWrites } from '@tests/support/failWrites';
 import { importFile } from '@tests/support/importFiles';
-import { addCustomer, addReservation, addSale, addTag } from '@tests/support/records';
+import {
+  addCustomer,
+  addCustomItem,
+  addReservation,
+  addSale,
+  addTag,
+} from '@tests/support/records';
 
 const FILE =
   'Name,Phone,Tags,Height [number]\nAoki Rin,090-0000-0001,New,160\nAoki Ren,090-0000-0001,,';
@@ -58,6 +64,17 @@ describe('importCustomers', () => {
     await importFile(context, FILE);
 
     expect(await listTags(context.database)).toMatchObject([{ name: 'NEW', customerCount: 1 }]);
+  });
+
+  it('reuses a custom item whose type has changed since the export', async () => {
+    const context = await createTestContext();
+    await addCustomItem(context.database, { label: 'Height', type: 'text' });
+
+    await importFile(context, FILE);
+
+    expect(await listCustomItems(context.database)).toMatchObject([
+      { type: 'text', valueCount: 1 },
+    ]);
   });
 
   it('counts an imported last visit until a later sale', async () => {
