@@ -4,7 +4,7 @@ export const CHART_TEMPLATES = ['beauty', 'chiro', 'education', 'free'] as const
 export type ChartTemplate = (typeof CHART_TEMPLATES)[number];
 
 /** The keys of `Chart.fields` for each template, in display order. */
-export const CHART_TEMPLATE_FIELDS = {
+const CHART_TEMPLATE_FIELDS = {
   beauty: ['menu', 'formula', 'condition', 'nextSuggestion'],
   chiro: ['complaint', 'area', 'pain', 'findings', 'treatment', 'homeCare'],
   education: ['topic', 'progress', 'homework', 'nextGoal'],

@@ -128,6 +128,14 @@ describe('deleteCustomer', () => {
     });
   });
 
+  it("keeps a past reservation's memo", async () => {
+    const { id, customerId } = await addReservation(database, { date: '2027-01-13', memo: 'Late' });
+
+    await deleteCustomer(context, customerId);
+
+    expect(await findReservation(database, id)).toMatchObject({ memo: 'Late' });
+  });
+
   it("keeps another customer's upcoming reservation and its reminder", async () => {
     const { id } = await addReservation(database, { date: '2027-01-15', reminderMinutes: 60 });
 

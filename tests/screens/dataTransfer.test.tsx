@@ -85,7 +85,7 @@ describe('Import', () => {
   it('imports a file whose headers it does not know', async () => {
     const { database } = await chooseFile('Pupil\nAoki Rin');
 
-    await tap('Use as names');
+    await tap('Use as column names');
     await tap('Pupil');
     await tap('Name', 'radio');
     await finishImport();

@@ -53,7 +53,13 @@ export function PhotoPager({ hashes, index, onIndexChange }: PhotoPagerProps) {
           style={[{ flex: 1, flexDirection: 'row', width: width * pageCount }, rowStyle]}
         >
           {hashes.map((hash, pageIndex) => (
-            <View key={hash} aria-hidden={pageIndex !== index} style={{ width }}>
+            // Fabric would flatten this view whenever aria-hidden is false, which re-parents the image.
+            <View
+              key={hash}
+              collapsable={false}
+              aria-hidden={pageIndex !== index}
+              style={{ width }}
+            >
               <ZoomablePhoto
                 hash={hash}
                 label={t('photo.position', { number: pageIndex + 1, total: pageCount })}

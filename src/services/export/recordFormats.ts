@@ -7,7 +7,7 @@ import {
   listSaleLineRows,
   type DatedRecordKind,
 } from '@/db/exportRepository';
-import { CHART_TEMPLATE_FIELDS } from '@/domain/chart';
+import { CHART_FIELD_KEYS } from '@/domain/chart';
 import { groupBy } from '@/domain/collections';
 import type { CsvCell } from '@/domain/csv';
 import type { DateRange } from '@/domain/date';
@@ -19,8 +19,6 @@ interface RecordFormat {
   buildHeader(t: TFunction): string[];
   loadRows(database: Queryable, range: DateRange, t: TFunction): Promise<CsvCell[][]>;
 }
-
-const CHART_FIELD_KEYS = Object.values(CHART_TEMPLATE_FIELDS).flat();
 
 function formatCustomerName(name: string | null, t: TFunction): string {
   return name === null ? t('sale.walkIn') : name || t('common.deletedCustomer');

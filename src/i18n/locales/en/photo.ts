@@ -5,7 +5,6 @@ export const photo = {
   removeNumber: 'Remove photo {{number}}',
   take: 'Take a photo',
   choose: 'Choose from library',
-  view: 'View photo',
   position: 'Photo {{number}} of {{total}}',
   counter: '{{number}} / {{total}}',
   saving: 'Adding photo',

@@ -1,5 +1,6 @@
 import type { Translation } from '../../translation';
 import type { dataTransfer as english } from '../en/dataTransfer';
+import { customer } from './customer';
 
 export const dataTransfer: Translation<typeof english> = {
   title: '取り込み・書き出し',
@@ -73,24 +74,15 @@ export const dataTransfer: Translation<typeof english> = {
     newCustomItem: '新しいカスタム項目：{{label}}',
   },
   fields: {
-    name: '名前',
+    ...customer.fields,
     familyName: '姓',
     givenName: '名',
     middleName: 'ミドルネーム',
-    nameReading: 'ふりがな',
     familyNameReading: '姓のふりがな',
     givenNameReading: '名のふりがな',
-    phone: '電話番号',
-    email: 'メールアドレス',
-    birthday: '誕生日',
-    gender: '性別',
     postalCode: '郵便番号',
     region: '都道府県',
     city: '市区町村',
-    address: '住所',
-    memo: 'メモ',
-    alertNote: '注意事項',
-    tags: 'タグ',
     lastVisit: '最終来店日',
     id: 'Najimi ID',
     skip: '取り込まない',

@@ -8,7 +8,6 @@ export const photo: Translation<typeof english> = {
   removeNumber: '{{number}}枚目の写真を削除',
   take: '写真を撮る',
   choose: 'ライブラリから選ぶ',
-  view: '写真を見る',
   position: '写真 {{total}}枚中{{number}}枚目',
   counter: '{{number}} / {{total}}',
   saving: '写真を追加しています',
