@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { groupBy } from './collections';
+import { buildSearchText, parseSearchTerms } from './search';
 import { MINUTES_PER_DAY } from './time';
 import {
   createOptionalIntegerSchema,
@@ -45,19 +47,19 @@ export function toProductFormValues(product?: Partial<ProductInput>): ProductFor
   };
 }
 
-export interface ProductGroup {
-  category: string | null;
-  products: Product[];
-}
-
-/** Keeps categories in order of first appearance, with uncategorized products last. */
-export function groupProductsByCategory(products: Product[]): ProductGroup[] {
-  return [...listCategories(products), null]
-    .map((category) => ({
-      category,
-      products: products.filter((product) => product.category === category),
-    }))
-    .filter((group) => group.products.length > 0);
+/**
+ * Returns the visible products that match every word of `searchText`. Categories are in order of
+ * first appearance, with uncategorized products last.
+ */
+export function searchProducts(products: Product[], searchText: string): Product[] {
+  const terms = parseSearchTerms(searchText);
+  const matches = excludeHiddenProducts(products).filter(({ name, category }) =>
+    terms.every((term) => buildSearchText([name, category]).includes(term)),
+  );
+  const matchesByCategory = groupBy(matches, ({ category }) => category);
+  return [...listCategories(matches), null].flatMap(
+    (category) => matchesByCategory.get(category) ?? [],
+  );
 }
 
 export function listCategories(products: Product[]): string[] {

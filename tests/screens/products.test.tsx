@@ -106,3 +106,22 @@ describe('Products & services', () => {
     expect(await listProducts(database)).toMatchObject([{ name: 'Cut', hidden: true }]);
   });
 });
+
+describe('The product picker', () => {
+  it('shows the rest of a long list on request', async () => {
+    await renderApp({
+      url: '/sale',
+      arrange: async ({ database }) => {
+        for (let number = 1; number <= 61; number++) {
+          await addProduct(database, { name: `Item ${number}` });
+        }
+      },
+    });
+    await tap('Add item');
+    expect(screen.queryByText('Item 61')).toBeNull();
+
+    await tap('Show more');
+
+    expect(screen.getByText('Item 61')).toBeOnTheScreen();
+  });
+});

@@ -19,7 +19,7 @@ export function ProductFields({ form }: { form: ProductForm }) {
   const [categoryInputKey, setCategoryInputKey] = useState(0);
 
   function selectCategory(category: string) {
-    form.setValue('category', category, { shouldDirty: true });
+    form.setValue('category', category, { shouldDirty: true, shouldValidate: true });
     setCategoryInputKey(categoryInputKey + 1);
   }
 

@@ -10,14 +10,14 @@ import { SearchField } from '@/components/common/SearchField';
 import { SectionTitle } from '@/components/common/Section';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
-import { excludeHiddenProducts, groupProductsByCategory, type Product } from '@/domain/product';
-import { buildSearchText, normalizeSearchText } from '@/domain/search';
+import { groupBy } from '@/domain/collections';
+import type { Product } from '@/domain/product';
 import { useSubmit } from '@/hooks/useSubmit';
-import { useListProductsQuery } from '@/store/api/productApi';
 
 import { ProductFields } from './ProductFields';
 import { ProductRow } from './ProductRow';
 import { useProductForm } from './useProductForm';
+import { useProductSearch } from './useProductSearch';
 
 type SelectProduct = (product: Product) => void;
 
@@ -35,26 +35,22 @@ function NewProductForm({ name, onSaved }: { name: string; onSaved: SelectProduc
 
 function ProductResults({ searchText, onSelect }: { searchText: string; onSelect: SelectProduct }) {
   const { t } = useTranslation();
-  const productsQuery = useListProductsQuery();
-  const searchTerm = normalizeSearchText(searchText);
+  const search = useProductSearch(searchText);
 
   function renderResults(products: Product[]) {
-    const matches = excludeHiddenProducts(products).filter(({ name, category }) =>
-      buildSearchText([name, category]).includes(searchTerm),
-    );
-    if (matches.length === 0) {
+    if (products.length === 0) {
       return (
         <Text color="muted" className="py-6 text-center">
-          {t(searchTerm === '' ? 'product.empty.message' : 'product.picker.noResults')}
+          {t(searchText.trim() === '' ? 'product.empty.message' : 'product.picker.noResults')}
         </Text>
       );
     }
-    return groupProductsByCategory(matches).map((group) => (
-      <View key={group.category ?? ''} className="border-t border-border pt-3">
+    return [...groupBy(products, ({ category }) => category)].map(([category, group]) => (
+      <View key={category ?? ''} className="border-t border-border pt-3">
         <View className="-ml-1">
-          <SectionTitle title={group.category ?? t('product.uncategorized')} />
+          <SectionTitle title={category ?? t('product.uncategorized')} />
         </View>
-        {group.products.map((product) => (
+        {group.map((product) => (
           <ProductRow
             key={product.id}
             product={product}
@@ -66,7 +62,18 @@ function ProductResults({ searchText, onSelect }: { searchText: string; onSelect
     ));
   }
 
-  return <QueryState query={productsQuery}>{renderResults}</QueryState>;
+  return (
+    <>
+      <QueryState query={search}>{renderResults}</QueryState>
+      {search.hasNextPage && (
+        <Button
+          variant="text"
+          label={t('product.picker.showMore')}
+          onPress={search.fetchNextPage}
+        />
+      )}
+    </>
+  );
 }
 
 interface ProductPickerSheetProps {

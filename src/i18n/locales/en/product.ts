@@ -20,6 +20,7 @@ export const product = {
     search: 'Search products and services',
     create: 'New product or service',
     noResults: 'Nothing matches your search.',
+    showMore: 'Show more',
   },
   deleteDialog: {
     title: 'Delete “{{name}}”?',

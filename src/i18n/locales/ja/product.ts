@@ -23,6 +23,7 @@ export const product: Translation<typeof english> = {
     search: 'メニュー・商品を検索',
     create: '新しいメニュー・商品',
     noResults: '該当するものがありません。',
+    showMore: 'さらに表示',
   },
   deleteDialog: {
     title: '「{{name}}」を削除しますか？',
