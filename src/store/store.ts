@@ -8,6 +8,7 @@ import { backupSlice } from './backupSlice';
 import { calendarSlice } from './calendarSlice';
 import { lockSlice } from './lockSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { salesSlice } from './salesSlice';
 import { subscriptionSlice } from './subscriptionSlice';
 
 const rootReducer = combineSlices(
@@ -17,6 +18,7 @@ const rootReducer = combineSlices(
   calendarSlice,
   lockSlice,
   preferencesSlice,
+  salesSlice,
   subscriptionSlice,
 );
 

@@ -165,6 +165,16 @@ describe('A walk-in sale', () => {
     expect(screen.getByRole('button', { name: 'Walk-in' })).toHaveTextContent(/12:00 · Gift wrap/);
   });
 
+  it('moves the Sales tab to its date', async () => {
+    await renderWalkIn();
+    await addCut();
+    await pickDateTime('Date', '2027-01-12');
+
+    await tap('Save ¥5,000');
+
+    expect(screen.getByRole('button', { name: 'Go to a day, Tue, Jan 12' })).toBeOnTheScreen();
+  });
+
   it('needs an item', async () => {
     await renderWalkIn();
     await addCut();
@@ -229,7 +239,6 @@ describe('A saved sale', () => {
     await tap('Shop details');
     await enterText('Shop name', 'Salon Aoi');
     await tap('Save');
-    await tap('Receipt');
     await tap('Share PDF');
 
     expect(adapters.sharing.sharedItems).toMatchObject([

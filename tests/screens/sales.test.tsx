@@ -62,6 +62,17 @@ describe('Sales', () => {
     expect(getTotal('¥5,000')).toBeOnTheScreen();
   });
 
+  it('shows today in the Day view after choosing the current year', async () => {
+    await renderSales();
+    await tap('Year', 'radio');
+    await tap(/^Go to a year/);
+    await tap('2027', 'radio');
+
+    await tap('Day', 'radio');
+
+    expect(getTotal('¥4,500')).toBeOnTheScreen();
+  });
+
   it('compares the month with the same days of the previous month', async () => {
     await renderSales();
 

@@ -1,6 +1,10 @@
 import { defineScene } from './defineScene';
 
 const LONG_ITEM_NAME = 'Premium bridal package with a rehearsal';
+const LONG_CUSTOMER_NAMES = {
+  en: 'Alexandria Wolfeschlegelsteinhausen Montgomery-Featherstones',
+  ja: '寿限無寿限無五劫の擦り切れ海砂利水魚の水行末'.repeat(3).slice(0, 60),
+};
 
 function waitForGraph(page, name) {
   return page.getByRole('group', { name }).waitFor();
@@ -33,6 +37,12 @@ defineScene('saved sale', { url: '/sales', shop: 'sample' }, async ({ t, tap, ca
   await capture('sale-edit');
   await tap(t('receipt.title'));
   await capture('sale-receipt-sheet');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('common.close') })
+    .click();
+  await tap(t('sale.lines.add'));
+  await capture('product-picker');
 });
 
 defineScene('shop details', { url: '/shop' }, ({ capture }) => capture('shop-details'));
@@ -60,3 +70,28 @@ defineScene('first sale', { url: '/sales' }, async ({ page, t, tap, capture }) =
   await page.getByText(t('receipt.missingShop')).waitFor();
   await capture('sale-receipt-without-shop');
 });
+
+defineScene(
+  'long customer name',
+  { url: '/sales' },
+  async ({ page, language, t, tap, capture }) => {
+    await tap(t('sale.add'));
+    await tap(t('sale.walkIn'));
+    await page.getByRole('searchbox').fill(LONG_CUSTOMER_NAMES[language]);
+    await tap(LONG_CUSTOMER_NAMES[language]);
+    await tap(t('sale.lines.add'));
+    await capture('product-picker-empty');
+    await tap(t('product.picker.create'));
+    await page.getByLabel(t('product.fields.name'), { exact: true }).fill(LONG_ITEM_NAME);
+    await page.getByLabel(t('product.fields.price')).fill('9999999');
+    await capture('product-picker-new');
+    await page.getByRole('button', { name: t('common.add'), exact: true }).click();
+    await capture('sale-long-name');
+    await tap(t('sale.form.save', { total: '¥9,999,999' }));
+    await page.getByRole('button', { name: /¥9,999,999/ }).scrollIntoViewIfNeeded();
+    await capture('sales-long-name');
+    await tap(t('sale.breakdown.title'));
+    await tap(t('sale.breakdown.groupings.customer'), 'radio');
+    await capture('sales-breakdown-long-name');
+  },
+);

@@ -27,6 +27,10 @@ interface ReceiptSheetProps {
   onClose: () => void;
 }
 
+function openShopDetails() {
+  router.navigate(routes.shop);
+}
+
 export function ReceiptSheet({ sale, customerName, onClose }: ReceiptSheetProps) {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -43,11 +47,6 @@ export function ReceiptSheet({ sale, customerName, onClose }: ReceiptSheetProps)
     await sharing.sharePdf(fileName, buildReceiptHtml({ sale, shop, ...values }, t, language));
     onClose();
   });
-
-  function openShopDetails() {
-    onClose();
-    router.push(routes.shop);
-  }
 
   return (
     <Sheet title={t('receipt.title')} onClose={onClose}>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { FormLoader } from '@/components/layout/FormLoader';
 import { FormScreen } from '@/components/layout/FormScreen';
+import { useSalesPeriod } from '@/components/salesReport/useSalesPeriod';
 import { formatYen } from '@/domain/money';
 import { isSavedSale, type Sale, type SaleDraft } from '@/domain/sale';
 import { useAction } from '@/hooks/useAction';
@@ -55,6 +56,7 @@ function SaleEditor({ draft }: { draft: SaleDraft }) {
   const { t } = useTranslation();
   const { showSuccess } = useSnackbar();
   const [saveSale] = useSaveSaleMutation();
+  const { showDate } = useSalesPeriod();
   const savedSale = isSavedSale(draft) ? draft : undefined;
   const id = useRecordId(savedSale?.id);
   const form = useSaleForm(draft);
@@ -71,7 +73,9 @@ function SaleEditor({ draft }: { draft: SaleDraft }) {
 
   const saveAction = useSubmit(form, async (values) => {
     await saveSale({ id, reservationId: draft.reservationId, ...values }).unwrap();
-    const { customer } = values;
+    const { customer, date } = values;
+    // A walk-in starts from the Sales tab, which may be on another period.
+    if (!savedSale && draft.reservationId === null) showDate(date);
     const canBook = customer && (customer.type === 'new' || customer.id !== deletedCustomerId);
     showSuccess(
       t('sale.form.saved', { total }),

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +5,6 @@ import { View } from 'react-native';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Sheet } from '@/components/common/Sheet';
 import { getPeriodRange, type SalesPeriod } from '@/domain/salesPeriod';
-import { routes } from '@/navigation/routes';
 
 import { CustomerBreakdownView, ItemBreakdownView, PayMethodBreakdownView } from './BreakdownViews';
 import { usePeriodLabels } from './usePeriodLabels';
@@ -18,11 +16,6 @@ export function BreakdownSheet({ period, onClose }: { period: SalesPeriod; onClo
   const { formatPeriod } = usePeriodLabels();
   const [grouping, setGrouping] = useState<(typeof GROUPINGS)[number]>('payMethod');
   const range = getPeriodRange(period);
-
-  function openCustomer(customerId: string) {
-    onClose();
-    router.push(routes.customer(customerId));
-  }
 
   return (
     <Sheet
@@ -42,9 +35,7 @@ export function BreakdownSheet({ period, onClose }: { period: SalesPeriod; onClo
         />
         {grouping === 'payMethod' && <PayMethodBreakdownView range={range} />}
         {grouping === 'item' && <ItemBreakdownView range={range} />}
-        {grouping === 'customer' && (
-          <CustomerBreakdownView range={range} onOpenCustomer={openCustomer} />
-        )}
+        {grouping === 'customer' && <CustomerBreakdownView range={range} />}
       </View>
     </Sheet>
   );

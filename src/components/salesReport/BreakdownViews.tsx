@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { QueryState } from '@/components/common/QueryState';
 import type { DateRange } from '@/domain/date';
 import type { CustomerBreakdown, ItemBreakdown, PayMethodBreakdown } from '@/domain/salesReport';
+import { routes } from '@/navigation/routes';
 import {
   useGetCustomerBreakdownQuery,
   useGetItemBreakdownQuery,
@@ -51,12 +53,7 @@ export function ItemBreakdownView({ range }: { range: DateRange }) {
   return <QueryState query={breakdownQuery}>{renderTable}</QueryState>;
 }
 
-interface CustomerBreakdownViewProps {
-  range: DateRange;
-  onOpenCustomer: (customerId: string) => void;
-}
-
-export function CustomerBreakdownView({ range, onOpenCustomer }: CustomerBreakdownViewProps) {
+export function CustomerBreakdownView({ range }: { range: DateRange }) {
   const { t } = useTranslation();
   const breakdownQuery = useGetCustomerBreakdownQuery(range);
 
@@ -65,7 +62,7 @@ export function CustomerBreakdownView({ range, onOpenCustomer }: CustomerBreakdo
       ...top.map(({ customerId, name, ...totals }) => ({
         key: customerId,
         label: name,
-        onPress: () => onOpenCustomer(customerId),
+        onPress: () => router.navigate(routes.customer(customerId)),
         ...totals,
       })),
       { key: 'other', label: t('sale.breakdown.otherCustomers'), isRemainder: true, ...other },

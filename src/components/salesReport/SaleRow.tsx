@@ -42,7 +42,7 @@ export function SaleRow({ sale }: { sale: SaleListItem }) {
       subtitle={[formatTime(sale.time), lineText].filter(Boolean).join(' · ')}
       trailing={<Text isBold>{formatYen(sale.total)}</Text>}
       hasChevron={false}
-      onPress={() => router.push(routes.editSale({ id: sale.id }))}
+      onPress={() => router.navigate(routes.editSale({ id: sale.id }))}
     />
   );
 }

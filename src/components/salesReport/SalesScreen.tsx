@@ -17,12 +17,12 @@ import { SummaryCard } from './SummaryCard';
 import { useSalesPeriod } from './useSalesPeriod';
 
 function openNewSale() {
-  router.push(routes.editSale({}));
+  router.navigate(routes.editSale({}));
 }
 
 export function SalesScreen() {
   const { t } = useTranslation();
-  const { period, setPeriod } = useSalesPeriod();
+  const { period, setPeriod, setUnit } = useSalesPeriod();
   const [isBreakdownOpen, setIsBreakdownOpen] = useState(false);
 
   return (
@@ -48,7 +48,7 @@ export function SalesScreen() {
               label: t(`sale.period.units.${unit}`),
             }))}
             value={period.unit}
-            onChange={(unit) => setPeriod({ ...period, unit })}
+            onChange={setUnit}
           />
         </View>
       </TabHeader>

@@ -44,7 +44,7 @@ export const sale: Translation<typeof english> = {
   deleteDialog: {
     title: 'この売上を削除しますか？',
     message: '売上から{{total}}が差し引かれます。',
-    messageWithReservation: '売上から{{total}}が差し引かれ、予約は来店前の状態に戻ります。',
+    messageWithReservation: '売上から{{total}}が差し引かれ、予約は会計前の状態に戻ります。',
   },
   period: {
     label: '集計期間',
