@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 
 import { redirectSystemPath } from '@/app/+native-intent';
 import { setBiometricsEnabled } from '@/services/passcode';
@@ -155,6 +155,15 @@ describe('the lock after the background', () => {
     await suspendApp(60_000);
 
     expect(screen.queryByText('Discard your changes?')).toBeNull();
+  });
+
+  it('dismisses the keyboard', async () => {
+    await renderUnlockedApp({ url: '/products/edit' });
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await suspendApp(60_000);
+
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   it('keeps a draft', async () => {

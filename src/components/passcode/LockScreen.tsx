@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, View } from 'react-native';
+import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/common/Button';
@@ -54,6 +54,9 @@ export function LockScreen() {
   const verification = usePasscodeVerification(handleUnlock);
   const keypadAction = useBiometricUnlock(verification.isReady, handleUnlock);
   const [isHelpVisible, setIsHelpVisible] = useState(false);
+
+  // The keyboard of a draft under the lock would cover the keypad.
+  useEffect(() => Keyboard.dismiss(), []);
 
   // The button would otherwise navigate the screens under the lock.
   useAndroidBackButton(() => (isHelpVisible ? setIsHelpVisible(false) : BackHandler.exitApp()));

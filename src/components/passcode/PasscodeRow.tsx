@@ -17,7 +17,7 @@ export function PasscodeRow() {
   const requireFeature = useFeatureGate();
 
   function openPasscodeScreen() {
-    if (isEnabled || requireFeature('passcode')) router.push(routes.passcode);
+    if (isEnabled || requireFeature('passcode')) router.navigate(routes.passcode);
   }
 
   return (
