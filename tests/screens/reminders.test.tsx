@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
 
 import { deleteReservations } from '@/db/reservationRepository';
 import { answerDialog, enterText, pickDateTime, tap, waitUntilIdle } from '@tests/support/actions';
@@ -107,6 +108,19 @@ describe('choosing a reminder', () => {
     expect(screen.getByText(/Saved\s+Notifications are off in system settings/)).toBeOnTheScreen();
     expect(await listStoredReservations(database)).toMatchObject([{ reminderMinutes: 60 }]);
   });
+
+  if (Platform.OS === 'android') {
+    it('links to the setting for exact alarms on Android 14', async () => {
+      const versionSpy = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+      const sendIntent = jest.spyOn(Linking, 'sendIntent').mockResolvedValue();
+      await renderWithReservation();
+
+      await tap('Open settings');
+      versionSpy.mockRestore();
+
+      expect(sendIntent).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
+    });
+  }
 });
 
 describe('reminders after a lapse', () => {
@@ -206,9 +220,9 @@ describe('the schedule on the device', () => {
     expect(await notifier.listScheduledIds()).toEqual([RESERVATION_ID]);
   });
 
-  it('is filled after permission is given on the Subscription screen', async () => {
+  it('is filled after permission is given on the Other tab', async () => {
     const { notifier } = await renderWithReservation({
-      url: '/subscription',
+      url: '/other',
       permission: 'requestable',
     });
 
@@ -257,6 +271,26 @@ describe('tapping a notification', () => {
     await renderWithReservation({ url: '/', arrange });
 
     expect(getReminderRow()).toHaveTextContent(/1 h before/);
+  });
+
+  it('stays on the form when that reservation is already open', async () => {
+    const { notifier } = await renderWithReservation();
+    await chooseReminder('At start');
+
+    await tapNotification(notifier);
+
+    expect(getReminderRow()).toHaveTextContent(/At start/);
+  });
+
+  it('returns to the sheet that was open on the previous screen', async () => {
+    const { notifier } = await renderWithReservation({ url: '/other' });
+    await tap(/Theme/);
+
+    await tapNotification(notifier);
+    expect(screen.queryByRole('radio', { name: 'Dark' })).toBeNull();
+
+    await tap('Close');
+    expect(screen.getByRole('radio', { name: 'Dark' })).toBeOnTheScreen();
   });
 
   it('says so when the reservation no longer exists', async () => {

@@ -52,6 +52,18 @@ describe('the Subscription screen', () => {
   });
 });
 
+describe('the Subscription row in Other', () => {
+  it.each([
+    ['free', /Free plan/],
+    ['subscribed', /Active/],
+    ['lapsed', /Expired/],
+  ])('shows the status of a %s user', async (state, expectedText) => {
+    await renderApp({ url: '/other', arrange: ({ adapters }) => adapters.billing.setState(state) });
+
+    expect(screen.getByRole('button', { name: 'Subscription' })).toHaveTextContent(expectedText);
+  });
+});
+
 describe('the ad banner', () => {
   it('opens the paywall from the calendar', async () => {
     await renderApp();

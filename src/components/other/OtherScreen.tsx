@@ -11,6 +11,8 @@ import { TabHeader, TabTitle } from '@/components/layout/Header';
 import { Screen, ScreenScrollView } from '@/components/layout/Screen';
 import { PasscodeRow } from '@/components/passcode/PasscodeRow';
 import { PlusBanner } from '@/components/plus/PlusBanner';
+import { SubscriptionRow } from '@/components/plus/SubscriptionRow';
+import { ReminderPermissionNotice } from '@/components/reminder/ReminderPermissionNotice';
 import { excludeHiddenProducts } from '@/domain/product';
 import { routes } from '@/navigation/routes';
 import { useListCustomItemsQuery } from '@/store/api/customItemApi';
@@ -29,26 +31,26 @@ function BusinessSection() {
       <ListCard>
         <ListRow
           leading={<IconTile icon="storefront-outline" tone="accent" />}
-          title={t('other.products')}
+          title={t('product.listTitle')}
           value={products && String(excludeHiddenProducts(products).length)}
-          onPress={() => router.push(routes.products)}
+          onPress={() => router.navigate(routes.products)}
         />
         <ListRow
           leading={<IconTile icon="tag-outline" tone="info" />}
           title={t('other.tags')}
           value={tags && String(tags.length)}
-          onPress={() => router.push(routes.tags)}
+          onPress={() => router.navigate(routes.tags)}
         />
         <ListRow
           leading={<IconTile icon="format-list-bulleted-type" tone="success" />}
           title={t('other.customItems')}
           value={customItems && String(customItems.filter(({ active }) => active).length)}
-          onPress={() => router.push(routes.customItems)}
+          onPress={() => router.navigate(routes.customItems)}
         />
         <ListRow
           leading={<IconTile icon="card-account-details-outline" tone="purple" />}
-          title={t('other.shop')}
-          onPress={() => router.push(routes.shop)}
+          title={t('receipt.shop.title')}
+          onPress={() => router.navigate(routes.shop)}
         />
       </ListCard>
     </Section>
@@ -65,7 +67,7 @@ function DataSection() {
         <ListRow
           leading={<IconTile icon="swap-vertical" tone="success" />}
           title={t('other.dataTransfer')}
-          onPress={() => router.push(routes.dataTransfer)}
+          onPress={() => router.navigate(routes.dataTransfer)}
         />
       </ListCard>
     </Section>
@@ -77,15 +79,11 @@ function AboutSection() {
   return (
     <Section title={t('other.sections.about')}>
       <ListCard>
-        <ListRow
-          leading={<IconTile icon="crown-outline" tone="accent" />}
-          title={t('other.subscription')}
-          onPress={() => router.push(routes.subscription)}
-        />
+        <SubscriptionRow />
         <ListRow
           leading={<IconTile icon="lightbulb-on-outline" tone="teal" />}
           title={t('other.featureRequest')}
-          onPress={() => router.push(routes.featureRequest)}
+          onPress={() => router.navigate(routes.featureRequest)}
         />
         <ListRow
           leading={<IconTile icon="information-outline" tone="neutral" />}
@@ -103,6 +101,7 @@ export function OtherScreen() {
     <Screen>
       <TabHeader title={<TabTitle title={t('common.tabs.other')} />} />
       <ScreenScrollView>
+        <ReminderPermissionNotice />
         <PlusBanner />
         <BusinessSection />
         <DataSection />

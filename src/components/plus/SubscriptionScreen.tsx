@@ -8,7 +8,6 @@ import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
 import { StackHeader } from '@/components/layout/Header';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/layout/Screen';
-import { ReminderPermissionNotice } from '@/components/reminder/ReminderPermissionNotice';
 import { toLocalDate } from '@/domain/date';
 import { getSubscriptionState, type SubscriptionStatus } from '@/domain/subscription';
 import { useFormatDate } from '@/hooks/useFormatDate';
@@ -68,7 +67,6 @@ export function SubscriptionScreen() {
             message={t('plus.subscription.lapsedNote')}
           />
         )}
-        <ReminderPermissionNotice />
         <Section title={t(`plus.subscription.${state === 'active' ? 'included' : 'notIncluded'}`)}>
           <FeatureList />
         </Section>

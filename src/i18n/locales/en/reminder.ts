@@ -11,6 +11,7 @@ export const reminder = {
   timePassed: 'This reminder’s time has already passed',
   permissionDenied: 'Notifications are off in system settings',
   permissionRequired: 'Your reminders need permission to notify you',
+  exactAlarms: 'Reminders can be late unless “Alarms & reminders” is allowed',
   allow: 'Allow',
   schedulingFailed: 'Reminders could not be updated. Najimi will try again when you next open it.',
   notification: {

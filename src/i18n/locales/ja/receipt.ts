@@ -21,7 +21,7 @@ export const receipt: Translation<typeof english> = {
     phone: 'TEL {{phone}}',
   },
   shop: {
-    title: '店舗情報',
+    title: 'お店の情報',
     name: '店名',
     address: '住所',
     phone: '電話番号',

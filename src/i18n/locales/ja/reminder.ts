@@ -14,6 +14,7 @@ export const reminder: Translation<typeof english> = {
   timePassed: '通知する時刻はすでに過ぎています',
   permissionDenied: '端末の設定で通知がオフになっています',
   permissionRequired: 'リマインダーには通知の許可が必要です',
+  exactAlarms: '「アラームとリマインダー」が未許可の場合、通知が遅れることがあります',
   allow: '許可する',
   schedulingFailed: 'リマインダーを更新できませんでした。次にアプリを開いたときにやり直します。',
   notification: {
