@@ -2,9 +2,8 @@ import { z } from 'zod';
 
 import { createRequiredTextSchema, createTextSchema } from './validation';
 
-// The server counts UTF-16 code units, of which a code point has up to two.
-const MAX_MESSAGE_LENGTH = 1000;
-const MAX_CONTACT_LENGTH = 120;
+const MAX_MESSAGE_LENGTH = 2000;
+const MAX_CONTACT_LENGTH = 254;
 
 export const featureRequestDraftSchema = z.object({ message: z.string(), contact: z.string() });
 
