@@ -15,7 +15,10 @@ export const backupSlice = createSlice({
   initialState: (): TransferState => ({ status: 'idle' }),
   reducers: {
     setTransferState: (_state, action: PayloadAction<TransferState>) => action.payload,
+    /** For a change of account or data, after which the outcome no longer applies. */
+    clearTransferOutcome: (state): TransferState =>
+      state.status === 'running' ? state : { status: 'idle' },
   },
 });
 
-export const { setTransferState } = backupSlice.actions;
+export const { setTransferState, clearTransferOutcome } = backupSlice.actions;

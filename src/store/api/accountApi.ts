@@ -1,9 +1,12 @@
+import type { Dispatch } from '@reduxjs/toolkit';
+
 import type { Adapters } from '@/adapters/adapters';
 import { createBackend, type Backend, type Verification } from '@/adapters/backend';
 import { AppError } from '@/domain/errors';
 import type { Language } from '@/domain/preferences';
 import { readSession, removeSession, storedLastBackupAt, writeSession } from '@/services/session';
 
+import { clearTransferOutcome } from '../backupSlice';
 import { backendApi } from './backendApi';
 import { createQueryFn } from './baseApi';
 
@@ -16,8 +19,13 @@ export async function createSignedInBackend(
   return createBackend(adapters, { token: session.token, signal });
 }
 
-async function removeAccountData(adapters: Adapters): Promise<void> {
+async function endSession(adapters: Adapters, dispatch: Dispatch): Promise<void> {
+  dispatch(clearTransferOutcome());
   await removeSession(adapters);
+}
+
+async function removeAccountData(adapters: Adapters, dispatch: Dispatch): Promise<void> {
+  await endSession(adapters, dispatch);
   await storedLastBackupAt.remove(adapters.keyValueStorage);
 }
 
@@ -45,22 +53,24 @@ const accountApi = backendApi.injectEndpoints({
     }),
     /** Keeps the time of the last backup, so that the calendar goes on reminding the owner. */
     discardExpiredSession: build.mutation<void, void>({
-      queryFn: createQueryFn(({ adapters }) => removeSession(adapters)),
+      queryFn: createQueryFn(({ adapters }, _argument, { dispatch }) =>
+        endSession(adapters, dispatch),
+      ),
       invalidatesTags: ['Session'],
     }),
     signOut: build.mutation<void, void>({
-      queryFn: createQueryFn(async ({ adapters }) => {
+      queryFn: createQueryFn(async ({ adapters }, _argument, { dispatch }) => {
         const backend = await createSignedInBackend(adapters);
-        await removeAccountData(adapters);
+        await removeAccountData(adapters, dispatch);
         // Signing out works offline: a token that cannot be revoked is gone and expires unused.
         void backend.signOut().catch(() => undefined);
       }),
       invalidatesTags: ['Session', 'LastBackup'],
     }),
     deleteAccount: build.mutation<void, void>({
-      queryFn: createQueryFn(async ({ adapters }) => {
+      queryFn: createQueryFn(async ({ adapters }, _argument, { dispatch }) => {
         await (await createSignedInBackend(adapters)).deleteAccount();
-        await removeAccountData(adapters);
+        await removeAccountData(adapters, dispatch);
       }),
       invalidatesTags: ['Session', 'LastBackup'],
     }),

@@ -5,6 +5,7 @@ import type { Preferences } from '@/domain/preferences';
 import type { RetainedDatabase } from '@/domain/retainedDatabase';
 import { deleteRetainedDatabase, undoRestore } from '@/services/retainedDatabase';
 
+import { clearTransferOutcome } from '../backupSlice';
 import { replacePreferences } from '../preferencesSlice';
 import { backendApi } from './backendApi';
 import { baseApi, createQueryFn, DATABASE_TAGS } from './baseApi';
@@ -12,6 +13,7 @@ import { baseApi, createQueryFn, DATABASE_TAGS } from './baseApi';
 /** Brings the screens up to date after another database has become live. */
 export function publishReplacedData(dispatch: Dispatch, preferences: Preferences): void {
   dispatch(replacePreferences(preferences));
+  dispatch(clearTransferOutcome());
   dispatch(baseApi.util.invalidateTags([...DATABASE_TAGS]));
   dispatch(backendApi.util.invalidateTags(['RetainedDatabase']));
 }
