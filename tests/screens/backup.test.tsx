@@ -7,10 +7,11 @@ import { renderApp } from '@tests/support/renderApp';
 import { renderBackupApp } from '@tests/support/renderBackupApp';
 
 const arrangeBackup = ({ backUp }) => backUp();
+const arrangeCustomer = ({ database }) => addCustomer(database);
 
 describe('Back up now', () => {
   it('lists the new backup with its date and size', async () => {
-    await renderBackupApp({ arrange: ({ database }) => addCustomer(database) });
+    await renderBackupApp({ arrange: arrangeCustomer });
 
     await tap('Back up now');
 
@@ -36,7 +37,7 @@ describe('Back up now', () => {
   });
 
   it('can be cancelled while a request is pending', async () => {
-    const { server } = await renderBackupApp({ arrange: ({ database }) => addCustomer(database) });
+    const { server } = await renderBackupApp({ arrange: arrangeCustomer });
     server.mode = 'slow';
     await tap('Back up now');
     expect(screen.getByRole('progressbar', { name: 'Backing up…' })).toBeOnTheScreen();
@@ -68,6 +69,17 @@ describe('Back up now', () => {
     await tap('Back up now');
 
     expect(screen.getByText('Backup complete')).toBeOnTheScreen();
+  });
+
+  it('drops its failure notice when the owner signs out', async () => {
+    const { server } = await renderBackupApp();
+    server.mode = 'refusing';
+    await tap('Back up now');
+
+    await tap('Sign out');
+    await answerDialog('Sign out');
+
+    expect(screen.queryByText(/The next backup continues/)).toBeNull();
   });
 
   it('returns to sign-in after a 401', async () => {
@@ -134,6 +146,9 @@ describe('the list of backups', () => {
 });
 
 describe('the age of the last backup', () => {
+  const renderCalendar = (options) =>
+    renderBackupApp({ url: '/', arrange: arrangeCustomer, ...options });
+
   it('shows in Other', async () => {
     await renderBackupApp({ url: '/other', lastBackupAt: new Date(2027, 0, 11) });
 
@@ -141,19 +156,25 @@ describe('the age of the last backup', () => {
   });
 
   it('causes no reminder on the calendar at 6 days', async () => {
-    await renderBackupApp({ url: '/', lastBackupAt: new Date(2027, 0, 8) });
+    await renderCalendar({ lastBackupAt: new Date(2027, 0, 8) });
 
     expect(screen.queryByText(/Last backup/)).toBeNull();
   });
 
   it('causes no reminder after a lapse', async () => {
-    await renderBackupApp({ url: '/', billingState: 'lapsed', lastBackupAt: new Date(2027, 0, 1) });
+    await renderCalendar({ billingState: 'lapsed', lastBackupAt: new Date(2027, 0, 1) });
+
+    expect(screen.queryByText(/Last backup/)).toBeNull();
+  });
+
+  it('causes no reminder on a phone without records', async () => {
+    await renderBackupApp({ url: '/', lastBackupAt: new Date(2027, 0, 1) });
 
     expect(screen.queryByText(/Last backup/)).toBeNull();
   });
 
   it('makes the calendar offer a one-tap backup at 7 days', async () => {
-    const { server } = await renderBackupApp({ url: '/', lastBackupAt: new Date(2027, 0, 7) });
+    const { server } = await renderCalendar({ lastBackupAt: new Date(2027, 0, 7) });
 
     await tap('Back up now');
 

@@ -4,7 +4,7 @@ import { reservations } from '@/db/schema/reservations';
 import { DEFAULT_PREFERENCES } from '@/domain/preferences';
 import { storedPreferences } from '@/services/storedPreferences';
 import { answerDialog, tap } from '@tests/support/actions';
-import { getOwnerAccount } from '@tests/support/backup';
+import { backUpPhone, createPhone, getOwnerAccount } from '@tests/support/backup';
 import { addCustomer, addReservation } from '@tests/support/records';
 import { renderBackupApp } from '@tests/support/renderBackupApp';
 
@@ -116,6 +116,34 @@ describe('Restore', () => {
   });
 });
 
+describe('the offer to restore the latest backup', () => {
+  it("brings the old phone's customers to a new phone", async () => {
+    await renderBackupApp({
+      url: '/other',
+      async arrange({ server }) {
+        const oldPhone = await createPhone(server);
+        await backUpPhone(server, oldPhone);
+        await addCustomer(oldPhone.database, { name: 'Sato Hana' });
+        await backUpPhone(server, oldPhone);
+      },
+    });
+    await tap(/Backup\/Restore/);
+
+    await tap('Restore latest backup');
+    await answerDialog('Restore');
+
+    await tap('Back');
+    await tap('Customers', 'tab');
+    expect(screen.getByText('Sato Hana')).toBeOnTheScreen();
+  });
+
+  it('is absent on a phone with records', async () => {
+    await renderBackupApp({ arrange: arrangeOlderBackup });
+
+    expect(screen.queryByRole('button', { name: 'Restore latest backup' })).toBeNull();
+  });
+});
+
 describe('undoing a restore', () => {
   it('brings back the replaced customers after a restart, even offline', async () => {
     const { adapters, restartApp } = await renderBackupApp({ arrange: arrangeOlderBackup });
@@ -140,6 +168,18 @@ describe('undoing a restore', () => {
     await answerDialog('Undo');
 
     expect(screen.getByText('1 customer\nKept until Jan 21')).toBeOnTheScreen();
+  });
+
+  it('drops the notice of a later restore that failed', async () => {
+    const { server } = await renderBackupApp({ arrange: arrangeOlderBackup });
+    await restoreBackup();
+    getOwnerAccount(server).blobs.clear();
+    await restoreBackup();
+
+    await tap(/^Undo, /);
+    await answerDialog('Undo');
+
+    expect(screen.queryByText(/Nothing on this phone was changed/)).toBeNull();
   });
 
   it('is no longer offered once the replaced data is deleted', async () => {

@@ -36,6 +36,13 @@ async function signIn(scene) {
   return server;
 }
 
+function confirmRestore({ page, t }) {
+  return page
+    .getByTestId('dialog')
+    .getByRole('button', { name: t('backup.restore') })
+    .click();
+}
+
 /** Holds back the answers from the `requestCount`th request on, until the result is called. */
 function holdRequests(server, requestCount) {
   const firstHeldCount = server.requests.length + requestCount;
@@ -103,17 +110,33 @@ defineScene(
     await capture('restore-dialog');
 
     const releaseRestore = holdRequests(server, 10);
-    await page
-      .getByTestId('dialog')
-      .getByRole('button', { name: t('backup.restore') })
-      .click();
+    await confirmRestore(scene);
     await expect(page.getByText(t('backup.stages.records'))).toBeVisible();
     await capture('restore-running');
     releaseRestore();
     await expect(page.getByText(t('backup.retained.title'))).toBeVisible();
     await capture('restore-done');
+    await tap(new RegExp(`^${t('common.undo')}`));
+    await capture('restore-undo-dialog');
   },
 );
+
+defineScene('new phone', { ...OPTIONS, isSubscriber: true }, async (scene) => {
+  const { page, t, tap, capture } = scene;
+  const server = await signIn(scene);
+  await tap(t('backup.backUpNow'));
+  await expect(page.getByText(t('backup.succeeded.backup'))).toBeVisible();
+  addEarlierSnapshots(server);
+  await page.reload();
+  await expect(page.getByText(t('backup.suggestion.title'))).toBeVisible();
+  await capture('restore-new-phone');
+
+  server.mode = 'refusing';
+  await tap(t('backup.suggestion.action'));
+  await confirmRestore(scene);
+  await expect(page.getByText(t('backup.afterFailure.restore'))).toBeVisible();
+  await capture('restore-failed');
+});
 
 defineScene('backup failures', { ...OPTIONS, isSubscriber: true }, async (scene) => {
   const { page, t, tap, capture } = scene;

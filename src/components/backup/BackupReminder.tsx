@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { calculatePercent } from '@/domain/transferProgress';
 import { useHasFeature } from '@/hooks/useSubscription';
+import { useHasRecordsQuery } from '@/store/api/recordPresenceApi';
 import { useAppSelector } from '@/store/hooks';
 import { cancelTransfer } from '@/store/transferThunks';
 
@@ -49,11 +50,11 @@ function DueBackupNotice({ ageText }: { ageText: string }) {
   );
 }
 
-/** Offers a subscriber a one-tap backup once the last one is due. */
+/** Offers a subscriber a one-tap backup once the last one is due, unless the phone is empty. */
 export function BackupReminder() {
   const lastBackup = useLastBackup();
   const hasBackupFeature = useHasFeature('backup');
-  return hasBackupFeature && lastBackup?.isDue ? (
-    <DueBackupNotice ageText={lastBackup.ageText} />
-  ) : null;
+  const isDue = hasBackupFeature && lastBackup?.isDue;
+  const { data: hasRecords } = useHasRecordsQuery(undefined, { skip: !isDue });
+  return isDue && hasRecords ? <DueBackupNotice ageText={lastBackup.ageText} /> : null;
 }

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import type { SnapshotSummary } from '@/adapters/backend';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
@@ -9,13 +11,26 @@ import { useAppSelector } from '@/store/hooks';
 import { CardHeading } from './CardHeading';
 import { useFormatInstant } from './useFormatInstant';
 import { useLastBackup } from './useLastBackup';
-import { useBackupAction } from './useTransferActions';
+import { useSuggestedSnapshot } from './useSuggestedSnapshot';
+import { useBackupAction, useRestoreAction } from './useTransferActions';
 
-function StatusHeading() {
+function StatusHeading({ suggestedSnapshot }: { suggestedSnapshot: SnapshotSummary | undefined }) {
   const { t } = useTranslation();
   const { formatFullInstant } = useFormatInstant();
   const lastBackup = useLastBackup();
 
+  if (suggestedSnapshot) {
+    return (
+      <CardHeading
+        icon="cloud-download-outline"
+        tone="info"
+        title={t('backup.suggestion.title')}
+        subtitle={t('backup.suggestion.message', {
+          instant: formatFullInstant(new Date(suggestedSnapshot.createdAt)),
+        })}
+      />
+    );
+  }
   if (!lastBackup) {
     return (
       <CardHeading
@@ -41,8 +56,7 @@ function OutcomeNotice() {
   const { t } = useTranslation();
   const transfer = useAppSelector((state) => state.backup);
 
-  // Sign-in has already answered a 401.
-  if (transfer.status === 'failed' && transfer.errorCode !== 'unauthorized') {
+  if (transfer.status === 'failed') {
     const lines = [t(`errors.${transfer.errorCode}`), t(`backup.afterFailure.${transfer.kind}`)];
     return <Notice tone="danger" icon="alert-circle-outline" message={lines.join('\n')} />;
   }
@@ -57,15 +71,29 @@ export function BackupStatusCard() {
   const { t } = useTranslation();
   const hasBackupFeature = useHasFeature('backup');
   const backupAction = useBackupAction();
+  const restoreAction = useRestoreAction();
+  const suggestedSnapshot = useSuggestedSnapshot();
 
   return (
     <Card className="gap-4">
-      <StatusHeading />
+      <StatusHeading suggestedSnapshot={suggestedSnapshot} />
       <OutcomeNotice />
       {!hasBackupFeature && (
         <Notice tone="accent" icon="crown-outline" message={t('backup.needsPlus')} />
       )}
-      <Button label={t('backup.backUpNow')} onPress={backupAction.run} />
+      <View className="gap-2">
+        {suggestedSnapshot && (
+          <Button
+            label={t('backup.suggestion.action')}
+            onPress={() => restoreAction.run(suggestedSnapshot)}
+          />
+        )}
+        <Button
+          variant={suggestedSnapshot ? 'secondary' : 'primary'}
+          label={t('backup.backUpNow')}
+          onPress={backupAction.run}
+        />
+      </View>
     </Card>
   );
 }

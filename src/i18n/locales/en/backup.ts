@@ -8,11 +8,16 @@ export const backup = {
   daysAgo: '{{dayCount}} days ago',
   dateTime: '{{date}}, {{time}}',
   lastBackup: 'Last backup: {{age}}',
-  needsPlus: 'Backing up and restoring are part of Najimi Plus.',
+  needsPlus: 'Backup and restore need Najimi Plus.',
   unavailable: 'Backup is not available',
   intro: {
     title: 'Keep your records safe',
     message: 'Get every customer, chart, photo and sale back if you lose this phone.',
+  },
+  suggestion: {
+    title: 'Bring your records back',
+    message: 'Your latest backup is from {{instant}}.',
+    action: 'Restore latest backup',
   },
   running: { backup: 'Backing up…', restore: 'Restoring…' },
   stages: {

@@ -30,8 +30,8 @@ export const account: Translation<typeof english> = {
     changeEmail: 'メールアドレスを変更する',
     problems: {
       incomplete: '6桁すべて入力してください',
-      wrongCode: 'コードが違います。最新のメールをご確認ください',
-      expiredCode: 'このコードは使えなくなりました。再送してください。',
+      wrongCode: '最新のメールのコードと一致しません',
+      expiredCode: '期限切れです。コードを再送してください',
     },
   },
   signOutDialog: {

@@ -15,7 +15,12 @@ export const backup: Translation<typeof english> = {
   unavailable: 'バックアップは利用できません',
   intro: {
     title: '大切な記録を守る',
-    message: 'スマホをなくしても、顧客・カルテ・写真・売上をすべて元に戻せます。',
+    message: 'スマホをなくしても、お客様の情報やカルテ、写真、売上を元に戻せます。',
+  },
+  suggestion: {
+    title: 'この端末に引き継ぐ',
+    message: '最新のバックアップ\n{{instant}}',
+    action: 'このバックアップを復元',
   },
   running: { backup: 'バックアップ中…', restore: '復元中…' },
   stages: {
@@ -51,7 +56,7 @@ export const backup: Translation<typeof english> = {
       title: 'まだありません',
       message: '作成するとここに表示されます。',
     },
-    retention: '最新の10件と、過去12か月の各月の最後の1件を保管します。',
+    retention: '最新の10件を保管します。それより前の分は、毎月最後の1件を12か月分残します。',
   },
   deleteDialog: {
     title: 'このバックアップを削除しますか？',
