@@ -44,4 +44,8 @@ describe('isLocalDate', () => {
   it.each(['2027-02-29', '2027-1-5', '2027-01-05T10:00', ''])('rejects %j', (text) => {
     expect(isLocalDate(text)).toBe(false);
   });
+
+  it.each(['9999-12-31', '0000-01-01'])('rejects the out-of-range year of %s', (text) => {
+    expect(isLocalDate(text)).toBe(false);
+  });
 });

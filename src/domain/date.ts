@@ -27,8 +27,9 @@ export function parseLocalDate(date: LocalDate): Date {
   return parseISO(date);
 }
 
+/** Accepts the years 1000–2999, so that date arithmetic on the value keeps a four-digit year. */
 export function isLocalDate(text: string): boolean {
-  return /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
+  return /^[12]\d{3}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
 }
 
 export function getToday(): LocalDate {
