@@ -1,10 +1,12 @@
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, eq, gte, inArray } from 'drizzle-orm';
 
 import type { LocalDate } from '@/domain/date';
 import type { BlockedTime } from '@/domain/reservation';
+import { ALL_DAY_RANGE, type TimeSlot } from '@/domain/timeSlot';
 
 import type { Queryable, Transaction } from './database';
 import { blockedTimes } from './schema/reservations';
+import { isLaterInSeries } from './seriesRepository';
 
 export async function findBlockedTime(
   database: Queryable,
@@ -17,17 +19,27 @@ export async function findBlockedTime(
   return row ?? null;
 }
 
-/** Returns the series' blocked times after `date`, in date order. */
+/** Returns the series' blocked times after `slot`, in chronological order. */
 export function listFollowingBlockedTimes(
   database: Queryable,
   seriesId: string,
-  date: LocalDate,
+  slot: TimeSlot,
 ): Promise<BlockedTime[]> {
   return database
     .select()
     .from(blockedTimes)
-    .where(and(eq(blockedTimes.seriesId, seriesId), gt(blockedTimes.date, date)))
-    .orderBy(blockedTimes.date);
+    .where(isLaterInSeries(blockedTimes, seriesId, slot))
+    .orderBy(blockedTimes.date, blockedTimes.start);
+}
+
+/** Returns the dates from `startDate` on that have an all-day blocked time. */
+export async function listDaysOff(database: Queryable, startDate: LocalDate): Promise<LocalDate[]> {
+  const { date, start, end } = blockedTimes;
+  const rows = await database
+    .select({ date })
+    .from(blockedTimes)
+    .where(and(gte(date, startDate), eq(start, ALL_DAY_RANGE.start), eq(end, ALL_DAY_RANGE.end)));
+  return rows.map((row) => row.date);
 }
 
 export async function saveBlockedTimes(

@@ -8,8 +8,7 @@ import type { Overlap, TimeSlot } from '@/domain/timeSlot';
 import type { Queryable } from './database';
 import { customers } from './schema/customers';
 import { blockedTimes, reservations } from './schema/reservations';
-
-type SlotTable = typeof reservations | typeof blockedTimes;
+import type { SlotTable } from './seriesRepository';
 
 function getSlotColumns({ id, date, start, end }: SlotTable) {
   return { id, date, start, end };

@@ -1,13 +1,14 @@
-import { and, eq, getTableColumns, gt, inArray, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 
 import { groupBy } from '@/domain/collections';
-import type { LocalDate } from '@/domain/date';
 import type { Reservation, ReservationStatus } from '@/domain/reservation';
+import type { TimeSlot } from '@/domain/timeSlot';
 
 import type { Queryable, Transaction } from './database';
 import { insertRows } from './insertRows';
 import { reservationItems, reservations } from './schema/reservations';
 import { sales } from './schema/sales';
+import { isLaterInSeries } from './seriesRepository';
 
 async function listReservationsWhere(
   database: Queryable,
@@ -19,7 +20,7 @@ async function listReservationsWhere(
       .from(reservations)
       .leftJoin(sales, eq(sales.reservationId, reservations.id))
       .where(condition)
-      .orderBy(reservations.date),
+      .orderBy(reservations.date, reservations.start),
     database
       .select(getTableColumns(reservationItems))
       .from(reservations)
@@ -42,16 +43,13 @@ export async function findReservation(
   return reservation ?? null;
 }
 
-/** Returns the series' reservations after `date`, in date order. */
+/** Returns the series' reservations after `slot`, in chronological order. */
 export function listFollowingReservations(
   database: Queryable,
   seriesId: string,
-  date: LocalDate,
+  slot: TimeSlot,
 ): Promise<Reservation[]> {
-  return listReservationsWhere(
-    database,
-    and(eq(reservations.seriesId, seriesId), gt(reservations.date, date)),
-  );
+  return listReservationsWhere(database, isLaterInSeries(reservations, seriesId, slot));
 }
 
 /** Creates or replaces each reservation with its items. `saleId` is derived and not written. */

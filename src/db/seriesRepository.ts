@@ -1,9 +1,20 @@
-import { and, eq, notExists } from 'drizzle-orm';
+import { and, eq, notExists, sql } from 'drizzle-orm';
 
 import type { SeriesPattern } from '@/domain/repeat';
+import type { TimeSlot } from '@/domain/timeSlot';
 
 import type { Queryable } from './database';
 import { blockedTimes, reservations, series } from './schema/reservations';
+
+export type SlotTable = typeof reservations | typeof blockedTimes;
+
+/** Compares the start too, because a moved occurrence can share its date with another one. */
+export function isLaterInSeries(table: SlotTable, seriesId: string, { date, start }: TimeSlot) {
+  return and(
+    eq(table.seriesId, seriesId),
+    sql`(${table.date}, ${table.start}) > (${date}, ${start})`,
+  );
+}
 
 export async function findSeriesPattern(
   database: Queryable,

@@ -16,6 +16,11 @@ export function getNextVisitDate(
   return toInstant(today, start) >= now ? today : shiftDateByDays(today, 1);
 }
 
+/** Returns `date`, or the first later date that is not in `daysOff`. */
+export function skipDaysOff(date: LocalDate, daysOff: LocalDate[]): LocalDate {
+  return daysOff.includes(date) ? skipDaysOff(shiftDateByDays(date, 1), daysOff) : date;
+}
+
 /** A walk-in has only the time of payment, which is when the visit ended. */
 export function estimateVisitStart(saleTime: MinuteOfDay, durationMinutes: number): MinuteOfDay {
   const stepCount = Math.floor((saleTime - durationMinutes) / START_STEP_MINUTES);

@@ -1,7 +1,11 @@
 import { findReservation } from '@/db/reservationRepository';
 import { createTestContext } from '@tests/support/createTestContext';
 import { addBlockedTime, addProduct, addReservation } from '@tests/support/records';
-import { addWeeklyReservations, listStoredReservations } from '@tests/support/reservations';
+import {
+  addWeeklyReservations,
+  listStoredReservations,
+  WEEKLY_DATES,
+} from '@tests/support/reservations';
 
 import { deleteOccurrence, rescheduleOccurrence } from './occurrences';
 
@@ -23,6 +27,26 @@ describe('deleteOccurrence', () => {
       await addWeeklyReservations(database, { 2: { status: 'cancelled' } });
 
       await deleteOccurrence(context, { kind: 'reservation', id: 'reservation-1', scope });
+
+      expect((await listStoredReservations(database)).map(({ id }) => id)).toEqual(expectedIds);
+    },
+  );
+
+  it.each([
+    ['earlier', 540, ['reservation-0']],
+    ['later', 660, ['reservation-0', 'reservation-2']],
+  ])(
+    'with scope following orders by time an occurrence moved to the next date, %s in the day',
+    async (_description, start, expectedIds) => {
+      await addWeeklyReservations(database, {
+        1: { date: WEEKLY_DATES[2], start, end: start + 60 },
+      });
+
+      await deleteOccurrence(context, {
+        kind: 'reservation',
+        id: 'reservation-1',
+        scope: 'following',
+      });
 
       expect((await listStoredReservations(database)).map(({ id }) => id)).toEqual(expectedIds);
     },

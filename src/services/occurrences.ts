@@ -13,7 +13,6 @@ import {
   saveReservations,
 } from '@/db/reservationRepository';
 import { deleteSeriesIfUnreferenced, findSeriesPattern, insertSeries } from '@/db/seriesRepository';
-import type { LocalDate } from '@/domain/date';
 import { AppError } from '@/domain/errors';
 import type { RepeatChange } from '@/domain/repeat';
 import { isOccupyingStatus, type BlockedTime, type Reservation } from '@/domain/reservation';
@@ -26,14 +25,14 @@ import {
   type SeriesScope,
 } from '@/domain/series';
 import type { TimeRange } from '@/domain/time';
-import type { Overlap, SlotKind } from '@/domain/timeSlot';
+import type { Overlap, SlotKind, TimeSlot } from '@/domain/timeSlot';
 
 import type { AppContext } from './appContext';
 
 /** The storage of one kind of occurrence, so that both kinds share the series logic. */
 interface OccurrenceRepository<Item extends Occurrence> {
   find(database: Queryable, id: string): Promise<Item | null>;
-  listFollowing(database: Queryable, seriesId: string, date: LocalDate): Promise<Item[]>;
+  listFollowing(database: Queryable, seriesId: string, slot: TimeSlot): Promise<Item[]>;
   save(transaction: Transaction, items: Item[]): Promise<void>;
   delete(transaction: Transaction, ids: string[]): Promise<void>;
 }
@@ -67,7 +66,7 @@ export async function findOccurrenceDetail<Item extends Occurrence>(
   return {
     occurrence,
     pattern: await findSeriesPattern(database, occurrence.seriesId),
-    following: await repository.listFollowing(database, occurrence.seriesId, occurrence.date),
+    following: await repository.listFollowing(database, occurrence.seriesId, occurrence),
   };
 }
 

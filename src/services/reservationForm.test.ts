@@ -1,5 +1,6 @@
 import { createTestContext } from '@tests/support/createTestContext';
 import {
+  addBlockedTime,
   addCustomer,
   addProduct,
   addReservation,
@@ -91,6 +92,21 @@ describe('loadReservationForm', () => {
     const { id } = await addProductSale(['cut'], { date: '2027-01-14' });
 
     expect((await loadValues({ previousSaleId: id })).slot.date).toBe('2027-02-18');
+  });
+
+  it('moves the next visit past consecutive days off', async () => {
+    await addBlockedTime(database, { date: '2027-02-11', start: 0, end: 1440 });
+    await addBlockedTime(database, { date: '2027-02-12', start: 0, end: 1440 });
+    const { id } = await addProductSale(['cut'], { date: '2027-01-14' });
+
+    expect((await loadValues({ previousSaleId: id })).slot.date).toBe('2027-02-13');
+  });
+
+  it('keeps the next visit on a day that is only partly blocked', async () => {
+    await addBlockedTime(database, { date: '2027-02-11', start: 0, end: 720 });
+    const { id } = await addProductSale(['cut'], { date: '2027-01-14' });
+
+    expect((await loadValues({ previousSaleId: id })).slot.date).toBe('2027-02-11');
   });
 
   it('keeps the previous length for the same services', async () => {

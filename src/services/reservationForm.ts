@@ -1,3 +1,4 @@
+import { listDaysOff } from '@/db/blockedTimeRepository';
 import { findCustomer } from '@/db/customerRepository';
 import { getCustomerStats } from '@/db/customerStatsRepository';
 import type { Queryable } from '@/db/database';
@@ -7,7 +8,7 @@ import { findReservation } from '@/db/reservationRepository';
 import { findSale } from '@/db/saleRepository';
 import type { CustomerSelection } from '@/domain/customerSelection';
 import type { LocalDate } from '@/domain/date';
-import { estimateVisitStart, getNextVisitDate } from '@/domain/nextVisit';
+import { estimateVisitStart, getNextVisitDate, skipDaysOff } from '@/domain/nextVisit';
 import type { Product } from '@/domain/product';
 import type { Reservation } from '@/domain/reservation';
 import {
@@ -108,11 +109,12 @@ async function buildNextVisitValues(
   const customer = await findBookableCustomer(database, sale?.customerId ?? visit.customerId);
   const stats = customer && (await getCustomerStats(database, customer.id));
   const now = new Date();
-  const date = getNextVisitDate(
+  const dueDate = getNextVisitDate(
     { date: visit.date, start },
     stats?.medianVisitIntervalDays ?? null,
     now,
   );
+  const date = skipDaysOff(dueDate, await listDaysOff(database, dueDate));
   return {
     ...NEW_RESERVATION_VALUES,
     customer,
