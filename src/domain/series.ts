@@ -27,7 +27,7 @@ export interface OccurrenceDetail<Item extends Occurrence = Occurrence> {
   occurrence: Item;
   /** Null when the occurrence does not repeat. */
   pattern: SeriesPattern | null;
-  /** The later occurrences of any status, in date order. */
+  /** The later occurrences of any status, in chronological order. */
   following: Item[];
 }
 
@@ -74,7 +74,9 @@ export function getSharedChanges<Item extends Occurrence>(
   return isTimeChanged ? { ...changes, start: edited.start, end: edited.end } : changes;
 }
 
+/** A cancellation or a no-show concerns one occurrence, and so do the edits that come with it. */
 export function hasSeriesChanges(stored: Occurrence, edited: Occurrence): boolean {
+  if (!isBooked(edited)) return false;
   return stored.date !== edited.date || Object.keys(getSharedChanges(stored, edited)).length > 0;
 }
 

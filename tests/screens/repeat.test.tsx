@@ -89,10 +89,11 @@ describe('An occurrence of a repeating reservation', () => {
     expect(await listStoredValues(database, 'start')).toEqual(expectedStarts);
   });
 
-  it('is cancelled alone, without a question', async () => {
+  it('is cancelled with a memo alone, without a question', async () => {
     const { database } = await renderSecondOccurrence();
 
     await tap('Cancelled', 'radio');
+    await enterText('Memo', 'Has a cold');
     await tap('Save');
 
     expect(await listStoredValues(database, 'status')).toEqual([
