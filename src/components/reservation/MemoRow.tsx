@@ -9,11 +9,16 @@ import { useValidationText } from '@/hooks/useValidationText';
 
 import type { ReservationForm } from './useReservationForm';
 
-export function MemoRow({ control }: Pick<ReservationForm, 'control'>) {
+interface MemoRowProps extends Pick<ReservationForm, 'control'> {
+  /** Replaces the text when it changes. */
+  storedMemo: string;
+}
+
+export function MemoRow({ control, storedMemo }: MemoRowProps) {
   const { t } = useTranslation();
   const getValidationText = useValidationText();
   const {
-    field: { ref, value, onChange, onBlur },
+    field: { ref, onChange, onBlur },
     fieldState,
   } = useController({ control, name: 'memo' });
 
@@ -24,13 +29,14 @@ export function MemoRow({ control }: Pick<ReservationForm, 'control'>) {
           <Icon name="text" color="muted" />
         </View>
         <TextInput
+          key={storedMemo}
           ref={ref}
           aria-label={t('reservation.fields.memo')}
           placeholder={t('reservation.fields.memo')}
           multiline
           scrollEnabled={false}
           textAlignVertical="top"
-          defaultValue={value}
+          defaultValue={storedMemo}
           onChangeText={onChange}
           onBlur={onBlur}
           style={{ flex: 1, minHeight: 48, paddingTop: 16 }}

@@ -43,7 +43,7 @@ export function ReservationCustomerCard({
   function renderBlockedTimeRow(title: string) {
     return (
       <ListRow
-        leading={<IconTile icon="calendar-remove-outline" tone="neutral" size={40} />}
+        leading={<IconTile icon="calendar-lock-outline" tone="purple" size={40} />}
         title={
           title
             ? t('reservation.blockedTime.offerWithTitle', { title })

@@ -17,18 +17,13 @@ export function ReservationEditScreen() {
     previousSaleId: textParam,
   });
   const formQuery = useGetReservationFormQuery(params);
+  // A stored reservation stays current, whereas the defaults of a new one load once.
+  const storedData = params.id ? formQuery.data : undefined;
   const title = t(params.id ? 'reservation.editTitle' : 'reservation.newTitle');
 
   return (
     <FormLoader title={title} query={formQuery}>
-      {({ values, detail }) => (
-        // The values load once; the stored record stays current.
-        <ReservationEditor
-          title={title}
-          values={values}
-          detail={formQuery.data?.detail ?? detail}
-        />
-      )}
+      {(initialData) => <ReservationEditor title={title} {...(storedData ?? initialData)} />}
     </FormLoader>
   );
 }

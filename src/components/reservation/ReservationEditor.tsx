@@ -1,5 +1,4 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { Controller } from 'react-hook-form';
 
 import { LatestChartCard } from '@/components/chart/LatestChartCard';
 import { ListCard } from '@/components/common/Card';
@@ -30,7 +29,7 @@ export function ReservationEditor({
   const getValidationText = useValidationText();
   const stored = detail?.occurrence;
   const id = useRecordId(stored?.id);
-  const { form, slotField, status, items, ...fields } = useReservationForm(values, stored);
+  const { form, slotField, status, items, ...fields } = useReservationForm(values, detail !== null);
   const { saveAction, completeAction, deleteAction } = useReservationActions(id, form, detail);
   const { currentData: customer } = useGetCustomerQuery(
     fields.customer?.type === 'existing' ? fields.customer.id : skipToken,
@@ -78,21 +77,15 @@ export function ReservationEditor({
       />
       <ListCard>
         {status === 'booked' && (
-          <Controller
-            control={form.control}
-            name="reminderMinutes"
-            render={({ field }) => (
-              <ReminderRow
-                value={field.value}
-                onChange={field.onChange}
-                date={slot.date}
-                start={slot.start}
-              />
-            )}
+          <ReminderRow
+            value={fields.reminderMinutes}
+            onChange={fields.changeReminder}
+            date={slot.date}
+            start={slot.start}
           />
         )}
         {!customer?.deleted && <RepeatRow recordId={id} field={slotField} detail={detail} />}
-        <MemoRow control={form.control} />
+        <MemoRow storedMemo={values.memo} control={form.control} />
       </ListCard>
       {activeCustomer && <LatestChartCard customerId={activeCustomer.id} date={slot.date} />}
     </FormScreen>

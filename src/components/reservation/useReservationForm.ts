@@ -6,7 +6,6 @@ import { useController, useForm } from 'react-hook-form';
 import { useSlotField } from '@/components/timeSlot/useSlotField';
 import type { CustomerSelection } from '@/domain/customerSelection';
 import type { Product } from '@/domain/product';
-import type { Reservation } from '@/domain/reservation';
 import {
   calculateDuration,
   reservationFormSchema,
@@ -14,31 +13,33 @@ import {
 } from '@/domain/reservationForm';
 import { useListLastServicesQuery } from '@/store/api/reservationApi';
 
-/** `stored` is the current database record, and undefined for a new reservation. */
-export function useReservationForm(initialValues: ReservationFormValues, stored?: Reservation) {
+const FIELD_NAMES = reservationFormSchema.keyof().options;
+
+/** A field is reset when its entry in `values` changes; the other fields keep their edits. */
+export function useReservationForm(values: ReservationFormValues, isStored: boolean) {
   const form = useForm({
     resolver: zodResolver(reservationFormSchema),
-    defaultValues: initialValues,
+    defaultValues: values,
   });
   const { control, resetField } = form;
   const customer = useController({ control, name: 'customer' });
   const { field: items } = useController({ control, name: 'items' });
   const { field: status } = useController({ control, name: 'status' });
+  const { field: reminder } = useController({ control, name: 'reminderMinutes' });
   const slotField = useSlotField(useController({ control, name: 'slot' }).field);
   const areItemsEditedRef = useRef(false);
   const [prefillCustomerId, setPrefillCustomerId] = useState<string | null>(null);
   const { currentData: lastServices } = useListLastServicesQuery(prefillCustomerId ?? skipToken);
 
-  // Screens opened from this form can delete the reservation's sale or merge its customer.
-  const storedStatus = stored?.status;
-  const storedCustomerId = stored?.customerId;
+  // Screens opened from this form can edit the reservation, delete its sale or merge its customer.
+  const previousValuesRef = useRef(values);
   useEffect(() => {
-    if (storedStatus) resetField('status', { defaultValue: storedStatus });
-  }, [resetField, storedStatus]);
-  useEffect(() => {
-    if (!storedCustomerId) return;
-    resetField('customer', { defaultValue: { type: 'existing', id: storedCustomerId } });
-  }, [resetField, storedCustomerId]);
+    const changedNames = FIELD_NAMES.filter(
+      (name) => values[name] !== previousValuesRef.current[name],
+    );
+    previousValuesRef.current = values;
+    for (const name of changedNames) resetField(name, { defaultValue: values[name] });
+  }, [resetField, values]);
 
   function applyItems(products: Product[]) {
     items.onChange(products);
@@ -59,7 +60,7 @@ export function useReservationForm(initialValues: ReservationFormValues, stored?
   /** On a new reservation, the items follow the customer until the owner edits them. */
   function changeCustomer(selection: CustomerSelection) {
     customer.field.onChange(selection);
-    if (stored || areItemsEditedRef.current) return;
+    if (isStored || areItemsEditedRef.current) return;
     setPrefillCustomerId(selection.type === 'existing' ? selection.id : null);
     if (selection.type === 'new') applyItems([]);
   }
@@ -74,6 +75,8 @@ export function useReservationForm(initialValues: ReservationFormValues, stored?
     changeItems,
     status: status.value,
     changeStatus: status.onChange,
+    reminderMinutes: reminder.value,
+    changeReminder: reminder.onChange,
   };
 }
 

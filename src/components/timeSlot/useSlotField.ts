@@ -12,27 +12,34 @@ interface SlotFieldOptions {
 
 /** The end follows the start and the duration until the owner edits it. */
 export function useSlotField({ value: slot, onChange }: SlotFieldOptions) {
-  // Kept apart from the slot, whose end is limited to 24:00. Null once the end has been edited.
-  const [duration, setDuration] = useState<number | null>(slot.end - slot.start);
+  const [isEndEdited, setIsEndEdited] = useState(false);
+  // The part of the duration that the 24:00 limit cuts off, which an earlier start restores.
+  const [overflowMinutes, setOverflowMinutes] = useState(0);
+
+  function applyDuration(start: MinuteOfDay, durationMinutes: number) {
+    const range = createTimeRange(start, durationMinutes);
+    setOverflowMinutes(start + durationMinutes - range.end);
+    onChange({ ...slot, ...range });
+  }
 
   return {
     slot,
     changeDate: (date: LocalDate) => onChange({ ...slot, date }),
     changeRepeat: (repeat: RepeatChange) => onChange({ ...slot, repeat }),
-    changeStart: (start: MinuteOfDay) =>
-      onChange({ ...slot, ...(duration === null ? { start } : createTimeRange(start, duration)) }),
+    changeStart: (start: MinuteOfDay) => {
+      if (isEndEdited) onChange({ ...slot, start });
+      else applyDuration(start, slot.end - slot.start + overflowMinutes);
+    },
     changeEnd: (end: MinuteOfDay) => {
-      setDuration(null);
+      setIsEndEdited(true);
       onChange({ ...slot, end });
     },
     suggestDuration: (minutes: number) => {
-      if (duration === null) return;
-      setDuration(minutes);
-      onChange({ ...slot, ...createTimeRange(slot.start, minutes) });
+      if (!isEndEdited) applyDuration(slot.start, minutes);
     },
     replaceRange: ({ start, end }: TimeRange) => {
-      setDuration(end > start ? end - start : null);
-      onChange({ ...slot, start, end });
+      setIsEndEdited(end <= start);
+      applyDuration(start, end - start);
     },
   };
 }
