@@ -8,6 +8,14 @@ import type { Overlap } from '@/domain/timeSlot';
 import { useFormatDate } from './useFormatDate';
 
 const MAX_NAMED_OVERLAP_COUNT = 2;
+// Two names of the maximum length would make the snackbar cover half of a small screen.
+const MAX_TITLE_LENGTH = 24;
+
+function truncateTitle(title: string): string {
+  const characters = [...title];
+  if (characters.length <= MAX_TITLE_LENGTH) return title;
+  return `${characters.slice(0, MAX_TITLE_LENGTH - 1).join('')}…`;
+}
 
 export function useOverlapText() {
   const { t } = useTranslation();
@@ -16,7 +24,7 @@ export function useOverlapText() {
   function describeOverlap(overlap: Overlap, shownDate: LocalDate): string {
     const time = isAllDay(overlap) ? t('reservation.overlap.allDay') : formatTimeRange(overlap);
     return t('reservation.overlap.item', {
-      title: overlap.title || t('common.deletedCustomer'),
+      title: truncateTitle(overlap.title) || t('common.deletedCustomer'),
       time: overlap.date === shownDate ? time : `${formatShortDate(overlap.date)} ${time}`,
     });
   }

@@ -101,6 +101,15 @@ describe('Reservation times', () => {
 
     expect(screen.getByText('Overlaps Suzuki Ken, 10:30–12:00')).toBeOnTheScreen();
   });
+
+  it('truncates a long name in the overlap warning', async () => {
+    await renderNewReservation(async ({ database }) => {
+      const { id: customerId } = await addCustomer(database, { name: 'a'.repeat(60) });
+      await addReservation(database, { customerId, date: TOMORROW });
+    });
+
+    expect(screen.getByText(`Overlaps ${'a'.repeat(23)}…, 10:00–11:00`)).toBeOnTheScreen();
+  });
 });
 
 describe('Saving a reservation', () => {
@@ -170,6 +179,41 @@ describe('Saving a reservation', () => {
         /Overlaps Suzuki Ken, 10:30–12:00\sNotifications are off in system settings/,
       ),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('A reservation that is edited through its customer while its form is open', () => {
+  async function editThroughProfile(edit) {
+    await tap('Profile');
+    await tap(/Jan 15/);
+    await edit();
+    await tap('Save');
+    await tap('Back');
+  }
+
+  it('shows the new time', async () => {
+    await renderStoredReservation({ date: TOMORROW });
+
+    await editThroughProfile(() => pickDateTime('Start', '13:00'));
+
+    expect(getButton('Start, 13:00')).toBeOnTheScreen();
+  });
+
+  it('shows the new memo', async () => {
+    await renderStoredReservation({ date: TOMORROW });
+
+    await editThroughProfile(() => enterText('Memo', 'Bring the score'));
+
+    expect(screen.getByLabelText('Memo')).toHaveDisplayValue('Bring the score');
+  });
+
+  it('keeps its unsaved edit of another field', async () => {
+    await renderStoredReservation({ date: TOMORROW });
+    await pickDateTime('Start', '13:00');
+
+    await editThroughProfile(() => enterText('Memo', 'Bring the score'));
+
+    expect(getButton('Start, 13:00')).toBeOnTheScreen();
   });
 });
 

@@ -10,7 +10,7 @@ import { BlockCard } from './BlockCard';
 import { getColumnFrame, getFrame } from './geometry';
 import type { DragDraft } from './useBlockDrag';
 
-const HANDLE_CLASS_NAMES = { resizeStart: '-top-1', resizeEnd: '-bottom-1' };
+const HANDLE_CLASS_NAMES = { resizeStart: '-top-0.5', resizeEnd: '-bottom-0.5' };
 
 interface DraftBlockProps {
   block: TimetableBlock<ScheduleEntry>;

@@ -27,13 +27,13 @@ export function useRescheduleEntry() {
 
   async function moveEntry(entry: ScheduleEntry, range: TimeRange, onRevert: () => void) {
     const warning = getOverlapText(await saveRange(entry, range), entry.date);
-    const time = formatTimeRange(range);
+    const message = t('timetable.rescheduled', { time: formatTimeRange(range) });
     const undoAction = {
       label: t('common.undo'),
       onPress: () => void restoreEntry(entry).then(onRevert, showError),
     };
-    if (warning) showWarning(t('timetable.rescheduledWithOverlap', { time, warning }), undoAction);
-    else showSuccess(t('timetable.rescheduled', { time }), undoAction);
+    if (warning) showWarning(`${message}\n${warning}`, undoAction);
+    else showSuccess(message, undoAction);
   }
 
   return function rescheduleEntry(entry: ScheduleEntry, range: TimeRange, onRevert: () => void) {

@@ -4,6 +4,5 @@ export const timetable = {
   currentTime: 'Now, {{time}}',
   emptyHint: 'Tap a time to add a reservation',
   rescheduled: 'Changed to {{time}}',
-  rescheduledWithOverlap: 'Changed to {{time}}. {{warning}}',
   restored: 'Back at {{time}}',
 } as const;

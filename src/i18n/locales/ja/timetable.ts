@@ -7,6 +7,5 @@ export const timetable: Translation<typeof english> = {
   currentTime: '現在 {{time}}',
   emptyHint: '時間をタップして予約を追加',
   rescheduled: '{{time}}に変更しました',
-  rescheduledWithOverlap: '{{time}}に変更しました。{{warning}}',
   restored: '{{time}}に戻しました',
 };
