@@ -80,6 +80,15 @@ export function hasSeriesChanges(stored: Occurrence, edited: Occurrence): boolea
   return stored.date !== edited.date || Object.keys(getSharedChanges(stored, edited)).length > 0;
 }
 
+/** True when `slot` moves the stored occurrence, and the following ones may or may not move too. */
+export function isScopeUndecided(
+  detail: OccurrenceDetail | null,
+  { date, start, end, repeat }: RepeatingSlot,
+): boolean {
+  if (!detail || repeat !== 'unchanged' || !canApplyToFollowing(detail)) return false;
+  return hasSeriesChanges(detail.occurrence, { ...detail.occurrence, date, start, end });
+}
+
 /** Describes the stored series as a rule that ends on its last occurrence. */
 export function getStoredRule(detail: OccurrenceDetail | null): RepeatRule | null {
   if (!detail?.pattern) return null;

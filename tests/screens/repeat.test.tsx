@@ -89,6 +89,14 @@ describe('An occurrence of a repeating reservation', () => {
     expect(await listStoredValues(database, 'start')).toEqual(expectedStarts);
   });
 
+  it('marks the preview of a moved date as depending on the scope', async () => {
+    await renderSecondOccurrence();
+
+    await pickDateTime('Date', '2027-01-29');
+
+    expect(screen.getByText(/^If you choose “This and following”/)).toBeOnTheScreen();
+  });
+
   it('is cancelled with a memo alone, without a question', async () => {
     const { database } = await renderSecondOccurrence();
 

@@ -113,6 +113,14 @@ describe('Reservation times', () => {
 });
 
 describe('Saving a reservation', () => {
+  it('names the upcoming reservation that the customer already has', async () => {
+    await renderNewReservation(({ database }) =>
+      addReservation(database, { customerId: 'customer', date: '2027-01-21' }),
+    );
+
+    expect(screen.getByText('Already booked for Thu, Jan 21 at 10:00')).toBeOnTheScreen();
+  });
+
   it('adds a service that is created from the form', async () => {
     await renderNewReservation();
 

@@ -23,6 +23,14 @@ describe('the welcome card', () => {
     expect(screen.queryByText('Welcome to Najimi')).not.toBeOnTheScreen();
   });
 
+  it('opens the backups for an owner with a replacement phone', async () => {
+    const { getPathname } = await renderApp();
+
+    await tap('Restore a backup');
+
+    expect(getPathname()).toBe('/backup');
+  });
+
   it.each(['Skip', 'Get started'])('is gone after %s in the setup', async (buttonLabel) => {
     const { getPathname } = await openSetup();
 

@@ -1,3 +1,5 @@
+import { formatDate } from '@/i18n/formatDate';
+
 import { defineScene } from './defineScene';
 
 const LONG_NAMES = {
@@ -54,7 +56,7 @@ defineScene('stored reservation', { shop: 'sample' }, async ({ page, t, tap, cap
   await tap(t('common.delete'));
   await capture('reservation-delete');
 
-  await tap(t('common.cancel'));
+  await tap(t('reservation.dismissDialog'));
   await tap(t('common.close'));
   await page.getByText(t('common.status.completed'), { exact: true }).first().click();
   await tap(t('common.status.noshow'), 'radio');
@@ -112,3 +114,33 @@ defineScene(
     await capture('blocked-time-all-day');
   },
 );
+
+defineScene('moved occurrence', { url: '/day?date=2027-01-21' }, async (scene) => {
+  const { page, language, t, tap, capture } = scene;
+  const name = SEARCH_TEXTS[language];
+  await tap(t('timetable.addAt', { time: '10:00' }));
+  await page.getByRole('searchbox').fill(name);
+  await tap(t('reservation.picker.add', { name }));
+  await tap(t('repeat.title'));
+  await tap(t('repeat.frequencies.week'), 'radio');
+  await tap(t('common.done'));
+  await tap(t('common.save'));
+
+  await tap(t('timetable.addAt', { time: '12:00' }));
+  await page.getByRole('dialog').getByRole('button', { name }).click();
+  const date = formatDate('2027-01-21', 'weekdayMonthDay', language);
+  await page.getByText(t('reservation.customer.alreadyBooked', { date, time: '10:00' })).waitFor();
+  await capture('reservation-already-booked');
+  await tap(t('common.close'));
+  await tap(t('common.discard.confirm'));
+
+  await tap(name);
+  await tap(t('reservation.fields.date'));
+  await page.locator('input[type=date]').fill('2027-01-22');
+  await tap(t('common.done'));
+  await page.getByLabel(t('reservation.fields.memo')).scrollIntoViewIfNeeded();
+  await capture('reservation-moved');
+
+  await tap(t('common.save'));
+  await capture('reservation-scope');
+});

@@ -14,6 +14,7 @@ import { useGetCustomerQuery } from '@/store/api/customerApi';
 
 import { CustomerShortcuts } from './CustomerShortcuts';
 import { MemoRow } from './MemoRow';
+import { NextReservationNotice } from './NextReservationNotice';
 import { ReservationCustomerCard } from './ReservationCustomerCard';
 import { ReservationFooter } from './ReservationFooter';
 import { ReservationItems } from './ReservationItems';
@@ -58,6 +59,9 @@ export function ReservationEditor({
         slot={slot}
         stored={stored}
       >
+        {activeCustomer && !stored && (
+          <NextReservationNotice customerId={activeCustomer.id} recordId={id} />
+        )}
         {activeCustomer && (
           <CustomerShortcuts
             customer={activeCustomer}

@@ -43,6 +43,7 @@ export function useReservationActions(
       title: t('reservation.saleRemoval.title'),
       message: t('reservation.saleRemoval.message'),
       confirmLabel: t('reservation.saleRemoval.confirm'),
+      cancelLabel: t('reservation.dismissDialog'),
       isDestructive: true,
     });
   }

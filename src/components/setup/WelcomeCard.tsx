@@ -31,13 +31,14 @@ export function WelcomeCard() {
           </Text>
         </View>
       </View>
-      <View className="flex-row gap-2">
-        <Button variant="text" label={t('setup.welcome.dismiss')} onPress={dismissAction.run} />
+      <Button label={t('setup.welcome.start')} onPress={() => router.navigate(routes.setup)} />
+      <View className="-mx-3 -my-2 flex-row flex-wrap justify-around">
         <Button
-          label={t('setup.welcome.start')}
-          onPress={() => router.navigate(routes.setup)}
-          className="flex-1"
+          variant="text"
+          label={t('setup.welcome.restore')}
+          onPress={() => router.navigate(routes.backup)}
         />
+        <Button variant="text" label={t('setup.welcome.dismiss')} onPress={dismissAction.run} />
       </View>
     </Card>
   );

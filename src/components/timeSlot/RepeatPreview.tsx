@@ -7,7 +7,7 @@ import { Pill } from '@/components/common/Pill';
 import { Text } from '@/components/common/Text';
 import type { LocalDate } from '@/domain/date';
 import { getRepeatError } from '@/domain/repeat';
-import { listPlannedSlots, type OccurrenceDetail } from '@/domain/series';
+import { isScopeUndecided, listPlannedSlots, type OccurrenceDetail } from '@/domain/series';
 import type { RepeatingSlot } from '@/domain/timeSlot';
 import { useFormatDate } from '@/hooks/useFormatDate';
 import { useValidationText } from '@/hooks/useValidationText';
@@ -52,6 +52,11 @@ function PlannedDates({ recordId, slot, detail }: RepeatPreviewProps) {
 
   return (
     <View className="gap-2">
+      {isScopeUndecided(detail, slot) && (
+        <Text variant="secondary" isBold color="muted">
+          {t('repeat.preview.scopeHint')}
+        </Text>
+      )}
       <View className="flex-row items-center gap-2">
         <Text variant="secondary" color="muted" className="flex-1">
           {t('repeat.preview.summary', {

@@ -34,12 +34,14 @@ export function useOccurrenceActions(kind: SlotKind, detail: OccurrenceDetail | 
   const { showSuccess, showWarning } = useSnackbar();
   const getOverlapText = useOverlapText();
   const [deleteOccurrence] = useDeleteOccurrenceMutation();
+  const cancelLabel = t('reservation.dismissDialog');
 
   function requestScope(series: OccurrenceDetail, title: string, isDestructive: boolean) {
     return showDialog({
       title,
       message: t(`repeat.scope.${kind}`, { count: listBookedFollowing(series).length }),
       actions: SCOPES.map((value) => ({ value, label: t(`repeat.scope.${value}`) })),
+      cancelLabel,
       isDestructive,
     });
   }
@@ -62,6 +64,7 @@ export function useOccurrenceActions(kind: SlotKind, detail: OccurrenceDetail | 
         title: t('repeat.changeDialog.title'),
         message: t('repeat.changeDialog.message', { count }),
         confirmLabel: t('repeat.changeDialog.confirm'),
+        cancelLabel,
         isDestructive: true,
       }));
     return isConfirmed ? 'following' : undefined;
@@ -85,7 +88,13 @@ export function useOccurrenceActions(kind: SlotKind, detail: OccurrenceDetail | 
     const singleAction = { label: t('common.delete'), value: 'single' as const };
     const scope = canApplyToFollowing(detail)
       ? await requestScope(detail, title, true)
-      : await showDialog({ title, message, actions: [singleAction], isDestructive: true });
+      : await showDialog({
+          title,
+          message,
+          actions: [singleAction],
+          cancelLabel,
+          isDestructive: true,
+        });
     if (!scope) return false;
     await deleteOccurrence({ kind, id: detail.occurrence.id, scope }).unwrap();
     showSuccess(t('common.deleted'));

@@ -17,6 +17,7 @@ export const repeat = {
     summary_one: 'The last date of this repeat',
     summary_other: '{{count}} dates, until {{date}}',
     overlappingDate: '{{date}}, overlaps',
+    scopeHint: 'If you choose “This and following” when you save:',
     showAll: 'Show all',
   },
   errors: {

@@ -5,6 +5,7 @@ export const reservation = {
   bookNextVisit: 'Book next visit',
   openCustomer: 'Profile',
   openSale: 'View sale',
+  dismissDialog: 'Cancel',
   fields: {
     date: 'Date',
     start: 'Start',
@@ -24,6 +25,7 @@ export const reservation = {
     new: 'New customer',
     noVisits: 'No visits yet',
     lastVisit: 'Last visit {{date}}',
+    alreadyBooked: 'Already booked for {{date}} at {{time}}',
     visits_one: '{{count}} visit · last on {{date}}',
     visits_other: '{{count}} visits · last on {{date}}',
   },
@@ -58,10 +60,10 @@ export const reservation = {
   },
   overlap: {
     item: '{{title}}, {{time}}',
-    separator: ' and ',
+    separator: '; ',
     allDay: 'all day',
     warning: 'Overlaps {{items}}',
-    warningWithMore: 'Overlaps {{items}}, and {{count}} more',
+    warningWithMore: 'Overlaps {{items}} and {{count}} more',
   },
   saleRemoval: {
     notice: 'Saving with this status removes the sale.',

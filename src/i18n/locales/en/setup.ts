@@ -3,6 +3,7 @@ export const setup = {
     title: 'Welcome to Najimi',
     message: 'Choose what you do, and start with services and customer items that fit.',
     start: 'Set up my shop',
+    restore: 'Restore a backup',
     dismiss: 'No thanks',
   },
   title: 'Set up your shop',

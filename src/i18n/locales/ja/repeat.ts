@@ -18,6 +18,7 @@ export const repeat: Translation<typeof english> = {
   preview: {
     summary_other: '{{date}}まで、{{count}}回',
     overlappingDate: '{{date}}、重なりあり',
+    scopeHint: '保存時に「この回以降すべて」を選んだ場合',
     showAll: 'すべて表示',
   },
   errors: {

@@ -8,6 +8,8 @@ export const reservation: Translation<typeof english> = {
   bookNextVisit: '次回を予約',
   openCustomer: '顧客情報',
   openSale: '会計を見る',
+  // The usual label is also the name of the cancelled status.
+  dismissDialog: 'やめる',
   fields: {
     date: '日付',
     start: '開始',
@@ -27,6 +29,7 @@ export const reservation: Translation<typeof english> = {
     new: '新規のお客様',
     noVisits: '来店履歴なし',
     lastVisit: '前回 {{date}}',
+    alreadyBooked: '次回予約あり：{{date}} {{time}}',
     visits_other: '来店{{count}}回・前回 {{date}}',
   },
   picker: {

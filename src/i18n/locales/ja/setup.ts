@@ -6,6 +6,7 @@ export const setup: Translation<typeof english> = {
     title: 'Najimiへようこそ',
     message: '業種を選ぶと、お店に合ったメニューと顧客の項目をご用意します。',
     start: 'お店を設定',
+    restore: 'バックアップを復元',
     dismiss: 'スキップ',
   },
   title: 'お店の設定',
