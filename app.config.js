@@ -7,10 +7,19 @@ const { light, dark } = require('./src/theme/palette.json');
 
 const APPLICATION_ID = 'app.najimi';
 
-/** Expo resolves asset paths from the project root, which is dev/ for the development entry point. */
+function getApiUrl() {
+  const apiUrl = process.env.NAJIMI_API_URL;
+  if (!apiUrl) return undefined;
+  if (!/^https:\/\/[^\s/]+\S*$/.test(apiUrl)) {
+    throw new Error(`NAJIMI_API_URL must be an https:// URL, but is "${apiUrl}"`);
+  }
+  return apiUrl;
+}
+
+/** Expo resolves paths from the project root, which is dev/ for the development entry point. */
 module.exports = ({ projectRoot }) => {
-  const getAssetPath = (name) =>
-    `./${path.relative(projectRoot, path.join(__dirname, 'assets', name))}`;
+  const getPath = (name) => `./${path.relative(projectRoot, path.join(__dirname, name))}`;
+  const getAssetPath = (name) => getPath(`assets/${name}`);
 
   return {
     name: 'Najimi',
@@ -34,11 +43,8 @@ module.exports = ({ projectRoot }) => {
         monochromeImage: getAssetPath('adaptive-icon.png'),
         backgroundColor: light.accent,
       },
-      // Without an exact-alarm permission Android delivers reminders late.
-      permissions: [
-        'android.permission.SCHEDULE_EXACT_ALARM',
-        'android.permission.USE_EXACT_ALARM',
-      ],
+      // Makes reminders punctual. Google Play reserves USE_EXACT_ALARM for alarm and calendar apps.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
       // Libraries or the template declare these; the system photo and document pickers need none.
       blockedPermissions: [
         'android.permission.READ_MEDIA_IMAGES',
@@ -51,7 +57,11 @@ module.exports = ({ projectRoot }) => {
     plugins: [
       'expo-router',
       'expo-sqlite',
-      '@react-native-community/datetimepicker',
+      [
+        getPath('plugins/withAndroidAccentColor.js'),
+        { light: light.accentText, dark: dark.accentText },
+      ],
+      getPath('plugins/withAndroidBackupRules.js'),
       ['expo-localization', { supportedLocales: ['en', 'ja'] }],
       [
         'expo-splash-screen',
@@ -92,7 +102,7 @@ module.exports = ({ projectRoot }) => {
     ],
     extra: {
       schemaVersion: migrationJournal.entries.length,
-      apiUrl: process.env.NAJIMI_API_URL,
+      apiUrl: getApiUrl(),
     },
   };
 };
