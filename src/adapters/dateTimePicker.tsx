@@ -10,6 +10,8 @@ export interface DateTimePickerProps {
   label: string;
   value: Date;
   language: Language;
+  /** Applies to the inline picker; Android's dialog takes its accent from the app configuration. */
+  accentColor: string;
   onChange: (value: Date) => void;
   onDismiss: () => void;
 }
@@ -22,6 +24,7 @@ function AndroidPicker({ mode, value, onChange, onDismiss }: DateTimePickerProps
       is24Hour: true,
       onValueChange: (_event, selectedValue) => onChange(selectedValue),
       onDismiss,
+      onError: onDismiss,
     }),
   );
 
@@ -33,12 +36,13 @@ function AndroidPicker({ mode, value, onChange, onDismiss }: DateTimePickerProps
   return null;
 }
 
-function IosPicker({ mode, label, value, language, onChange }: DateTimePickerProps) {
+function IosPicker({ mode, label, value, language, accentColor, onChange }: DateTimePickerProps) {
   return (
     <NativePicker
       accessibilityLabel={label}
       mode={mode}
       value={value}
+      accentColor={accentColor}
       display={mode === 'date' ? 'inline' : 'spinner'}
       // en_GB selects the 24-hour clock that the rest of the app shows.
       locale={language === 'ja' ? 'ja_JP' : mode === 'time' ? 'en_GB' : 'en_US'}

@@ -12,6 +12,9 @@ export interface Sharing {
   sharePdf(fileName: string, html: string): Promise<void>;
 }
 
+// In points. The default paper is US Letter, and only Android takes margins from the HTML's @page.
+const A4_PAGE = { width: 595, height: 842, margins: { top: 51, right: 51, bottom: 51, left: 51 } };
+
 /**
  * The receiving app may read a file after the share sheet closes, so the previous file is deleted
  * only when the next one is created.
@@ -34,7 +37,7 @@ export const deviceSharing: Sharing = {
     await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
   },
   async sharePdf(fileName, html) {
-    const { uri } = await printToFileAsync({ html });
+    const { uri } = await printToFileAsync({ html, ...A4_PAGE });
     const file = prepareSharedFile(fileName);
     await new File(uri).move(file);
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });

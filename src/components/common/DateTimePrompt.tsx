@@ -6,6 +6,7 @@ import { useAdapters } from '@/hooks/useAdapters';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsContentHidden } from '@/store/lockSlice';
+import { useTheme } from '@/theme/ThemeProvider';
 
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -28,10 +29,11 @@ export function DateTimePrompt({
 }: DateTimePromptProps) {
   const { t } = useTranslation();
   const { DateTimePicker } = useAdapters();
+  const accentColor = useTheme().colors.accentText;
   const language = useLanguage();
   const isContentHidden = useAppSelector(selectIsContentHidden);
   const [value, setValue] = useState(initialValue);
-  const pickerProps = { mode, label, value, language, onDismiss: onClose };
+  const pickerProps = { mode, label, value, language, accentColor, onDismiss: onClose };
 
   function confirmValue(confirmedValue: Date) {
     onSelect(confirmedValue);
