@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorToken } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -13,6 +13,10 @@ interface TextProps extends NativeTextProps {
 
 const BOLD_VARIANTS: TextVariant[] = ['total', 'title', 'heading'];
 
+// iOS shrinks the font until the line also fits vertically. A fixed lineHeight never shrinks, so a
+// frame that is short by a rounding error would reduce the text to the minimum size of 4 points.
+const FITTED_TEXT_STYLE = Platform.select({ ios: { lineHeight: undefined } });
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -26,7 +30,12 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={2}
       {...props}
-      style={[TEXT_SIZES[variant], { fontFamily, color: colors[color] }, style]}
+      style={[
+        TEXT_SIZES[variant],
+        { fontFamily, color: colors[color] },
+        style,
+        props.adjustsFontSizeToFit && FITTED_TEXT_STYLE,
+      ]}
     />
   );
 }

@@ -1,5 +1,9 @@
 import { useState, type Ref } from 'react';
-import { TextInput as NativeTextInput, type TextInputProps as NativeProps } from 'react-native';
+import {
+  Platform,
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeProps,
+} from 'react-native';
 
 import { useTheme } from '@/theme/ThemeProvider';
 import { FONT_FAMILIES } from '@/theme/typography';
@@ -16,10 +20,13 @@ export function TextInput({ defaultValue, style, ...props }: TextInputProps) {
   const { colors } = useTheme();
   // React Native applies a changed defaultValue as if it were value.
   const [initialText] = useState(defaultValue);
+  // Android paints selectionColor behind the text as given; iOS makes it translucent.
   return (
     <NativeTextInput
       placeholderTextColor={colors.muted}
-      selectionColor={colors.accent}
+      selectionColor={Platform.OS === 'android' ? colors.selection : colors.accentText}
+      cursorColor={colors.accentText}
+      selectionHandleColor={colors.accentText}
       maxFontSizeMultiplier={2}
       {...props}
       defaultValue={initialText}

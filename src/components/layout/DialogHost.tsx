@@ -1,12 +1,16 @@
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { DialogContext, type DialogRequest, type ShowDialog } from '@/hooks/useDialog';
+
+import { Underlay } from './Underlay';
+
+const MAX_HEIGHT_RATIO = 0.8;
 
 interface DialogCardProps {
   request: DialogRequest;
@@ -16,6 +20,8 @@ interface DialogCardProps {
 function DialogCard({ request, onChoose }: DialogCardProps) {
   const { t } = useTranslation();
   const { title, message, actions, isDestructive, cancelLabel = t('common.cancel') } = request;
+  // On iOS a percentage would refer to the Modal's content-sized wrapper and clip the message.
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const isRowLayout = actions.length <= 1;
   const buttonClassName = isRowLayout ? 'grow basis-[40%]' : '';
 
@@ -24,7 +30,8 @@ function DialogCard({ request, onChoose }: DialogCardProps) {
       role="alertdialog"
       testID="dialog"
       aria-label={title}
-      className="max-h-full w-full max-w-[360px] gap-3 self-center rounded-card bg-card p-5"
+      className="w-full max-w-[360px] gap-3 self-center rounded-card bg-card p-5"
+      style={{ maxHeight }}
     >
       <View className="flex-row items-center gap-2">
         <Icon
@@ -86,16 +93,14 @@ export function DialogHost({ children }: { children: ReactNode }) {
 
   return (
     <DialogContext value={showDialog}>
-      <View aria-hidden={request !== undefined} className="flex-1">
-        {children}
-      </View>
+      <Underlay isCovered={request !== undefined}>{children}</Underlay>
       {request && (
         <Portal>
           <Modal
             visible
             onDismiss={() => closeDialog(undefined)}
             overlayAccessibilityLabel={t('common.close')}
-            contentContainerStyle={{ margin: 20, maxHeight: '90%', shadowColor: 'transparent' }}
+            contentContainerStyle={{ marginHorizontal: 20, shadowColor: 'transparent' }}
           >
             <DialogCard request={request} onChoose={closeDialog} />
           </Modal>
