@@ -3,7 +3,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -12,6 +12,7 @@ import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { IconButton } from './IconButton';
@@ -21,7 +22,7 @@ const TOP_MARGIN = 24;
 const PADDING = 16;
 const EXIT_ANIMATION = FadeOut.duration(150);
 
-function SheetBackdrop(props: BottomSheetBackdropProps) {
+function SheetBackdrop(props: ComponentProps<typeof BottomSheetBackdrop>) {
   const { t } = useTranslation();
   return (
     <BottomSheetBackdrop
@@ -30,6 +31,18 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
       disappearsOnIndex={-1}
       accessibilityLabel={t('common.cancel')}
       accessibilityHint={t('common.close')}
+    />
+  );
+}
+
+/** A press dismisses the keyboard and leaves the sheet at its only snap point. */
+function DirtySheetBackdrop(props: BottomSheetBackdropProps) {
+  return (
+    <SheetBackdrop
+      {...props}
+      accessible={false}
+      pressBehavior={0}
+      onPress={() => Keyboard.dismiss()}
     />
   );
 }
@@ -47,10 +60,18 @@ interface SheetProps {
   onClose: () => void;
   /** Keeps the height constant for content that changes while the owner types. */
   isFullHeight?: boolean;
+  /** Marks unsaved input: closing asks first, and gestures do not close the sheet. */
+  isDirty?: boolean;
   children: ReactNode;
 }
 
-function SheetPanel({ title, onClose, isFullHeight = false, children }: SheetProps) {
+function SheetPanel({
+  title,
+  onClose,
+  isFullHeight = false,
+  isDirty = false,
+  children,
+}: SheetProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -60,13 +81,13 @@ function SheetPanel({ title, onClose, isFullHeight = false, children }: SheetPro
   return (
     <BottomSheet
       onClose={onClose}
-      enablePanDownToClose
+      enablePanDownToClose={!isDirty}
       enableDynamicSizing={!isFullHeight}
       maxDynamicContentSize={maxHeight}
       snapPoints={isFullHeight ? [maxHeight] : undefined}
       // Dragging the content would take the gestures of wheel pickers and text selection.
       enableContentPanningGesture={false}
-      backdropComponent={SheetBackdrop}
+      backdropComponent={isDirty ? DirtySheetBackdrop : SheetBackdrop}
       backgroundComponent={null}
       handleComponent={SheetHandle}
       style={{ backgroundColor: colors.card, borderTopLeftRadius: 24, borderTopRightRadius: 24 }}
@@ -81,7 +102,7 @@ function SheetPanel({ title, onClose, isFullHeight = false, children }: SheetPro
           paddingBottom: Math.max(insets.bottom, keyboardHeight) + PADDING,
         }}
       >
-        <View role="dialog" aria-modal aria-label={title}>
+        <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose}>
           <View className="-mr-2 flex-row items-center pb-1">
             <Text role="heading" variant="heading" className="flex-1">
               {title}
@@ -99,15 +120,28 @@ function SheetPanel({ title, onClose, isFullHeight = false, children }: SheetPro
  * A bottom sheet that is open for as long as it is mounted. Its children render at the root of the
  * screen, outside any context that the screen itself provides.
  */
-export function Sheet(props: SheetProps) {
-  useAndroidBackButton(props.onClose);
+export function Sheet({ onClose, ...panelProps }: SheetProps) {
+  const confirmDiscard = useDiscardConfirmation();
+
+  function requestClose() {
+    if (!panelProps.isDirty) return onClose();
+    void confirmDiscard().then((isConfirmed) => {
+      if (isConfirmed) onClose();
+    });
+  }
+
+  useAndroidBackButton(requestClose);
   useEffect(() => Keyboard.dismiss(), []);
 
   // BottomSheetModal is not used, because it stays on screen if it is unmounted while it opens.
   return (
     <Portal>
-      <Animated.View exiting={EXIT_ANIMATION} style={StyleSheet.absoluteFill}>
-        <SheetPanel {...props} />
+      <Animated.View
+       
+        exiting={EXIT_ANIMATION}
+        style={StyleSheet.absoluteFill}
+      >
+        <SheetPanel {...panelProps} onClose={requestClose} />
       </Animated.View>
     </Portal>
   );
