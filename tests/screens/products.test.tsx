@@ -38,6 +38,17 @@ describe('Products & services', () => {
     expect(screen.getByText('Head spa')).toBeOnTheScreen();
   });
 
+  it('fills in an existing category from its chip', async () => {
+    await renderApp({
+      url: '/products/edit',
+      arrange: ({ database }) => addProduct(database, { category: 'Hair' }),
+    });
+
+    await tap('Hair', 'checkbox');
+
+    expect(screen.getByLabelText('Category (optional)')).toHaveDisplayValue('Hair');
+  });
+
   it('shows the error of an invalid price', async () => {
     await renderApp({ url: '/products' });
 

@@ -34,6 +34,13 @@ describe('Sales', () => {
     expect(getTotal('¥4,500')).toBeOnTheScreen();
   });
 
+  it("splits the day's total by payment method, including ¥0 in cash", async () => {
+    await renderSales();
+
+    expect(screen.getByText('Cash ¥0')).toBeOnTheScreen();
+    expect(screen.getByText('Card ¥4,500')).toBeOnTheScreen();
+  });
+
   it('moves to the previous day and back to today', async () => {
     await renderSales();
 

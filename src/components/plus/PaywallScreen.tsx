@@ -44,7 +44,7 @@ export function PaywallScreen() {
         </View>
         <FeatureList firstFeature={feature} />
         {!isSubscriber && (
-          <Text variant="secondary" color="muted" className="px-4 text-center">
+          <Text variant="secondary" color="muted" className="text-center">
             {t('plus.alwaysFree')}
           </Text>
         )}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,11 +15,13 @@ export function ProductFields({ form }: { form: ProductForm }) {
   const { t } = useTranslation();
   const { control } = form;
   const { data: products = [] } = useListProductsQuery();
+  const currentCategory = useWatch({ control, name: 'category' }).trim();
   // Remounts the uncontrolled category input when a chip replaces its text.
   const [categoryInputKey, setCategoryInputKey] = useState(0);
 
-  function selectCategory(category: string) {
-    form.setValue('category', category, { shouldDirty: true, shouldValidate: true });
+  function toggleCategory(category: string) {
+    const newCategory = category === currentCategory ? '' : category;
+    form.setValue('category', newCategory, { shouldDirty: true, shouldValidate: true });
     setCategoryInputKey(categoryInputKey + 1);
   }
 
@@ -63,7 +65,12 @@ export function ProductFields({ form }: { form: ProductForm }) {
         />
         <View className="flex-row flex-wrap gap-x-2">
           {listCategories(excludeHiddenProducts(products)).map((category) => (
-            <Chip key={category} label={category} onPress={() => selectCategory(category)} />
+            <Chip
+              key={category}
+              label={category}
+              isSelected={category === currentCategory}
+              onPress={() => toggleCategory(category)}
+            />
           ))}
         </View>
       </View>

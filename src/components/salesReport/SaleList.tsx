@@ -14,6 +14,7 @@ import { useFormatDate } from '@/hooks/useFormatDate';
 import { usePagedItems } from '@/hooks/usePagedItems';
 import { useListSalesInfiniteQuery } from '@/store/api/salesReportApi';
 
+import { PayMethodTotals } from './PayMethodTotals';
 import { SaleRow } from './SaleRow';
 
 function DateHeader({ sale }: { sale: SaleListItem }) {
@@ -53,7 +54,9 @@ export function SaleList({ period, header, onAddSale }: SaleListProps) {
     <GroupedList
       query={sales}
       groupField="date"
-      renderGroupHeader={(sale) => <DateHeader sale={sale} />}
+      renderGroupHeader={(sale) =>
+        period.unit === 'day' ? <PayMethodTotals date={sale.date} /> : <DateHeader sale={sale} />
+      }
       renderRow={(sale) => <SaleRow sale={sale} />}
       header={<View className="pb-3">{header}</View>}
       emptyState={emptyState}

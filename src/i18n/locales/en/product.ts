@@ -9,8 +9,8 @@ export const product = {
     kind: 'Type',
     name: 'Name',
     price: 'Price (tax included)',
-    duration: 'Duration (minutes)',
-    category: 'Category',
+    duration: 'Duration in minutes (optional)',
+    category: 'Category (optional)',
   },
   empty: {
     title: 'No products or services yet',

@@ -28,7 +28,7 @@ export const passcode: Translation<typeof english> = {
     new: '新しいパスコードを入力',
     confirm: '確認のためもう一度入力',
   },
-  mismatch: 'パスコードが一致しません。やり直してください。',
+  mismatch: '一致しません。最初からやり直してください',
   wrong_other: 'パスコードが違います（あと{{count}}回）',
   lockout: '{{seconds}}秒後にもう一度お試しください',
   deleteDigit: '1文字消す',

@@ -6,16 +6,16 @@ export const plus: Translation<typeof english> = {
   pill: 'Plus',
   summary: '通知・ロック・バックアップ・広告なし',
   defaultLead: 'お店の毎日を、もっと安心に',
-  alwaysFree: '顧客・予約・売上の管理と書き出しは、ずっと無料です。',
+  alwaysFree: '顧客・予約・売上と書き出しはずっと無料',
   learnMore: 'Najimi Plus を見る',
-  subscribe: '登録する',
+  subscribe: 'Plus に登録する',
   restore: '購入を復元',
   continue: '続ける',
   ad: { label: '広告', remove: '広告を非表示にする' },
   features: {
     multiTagFilter: {
       title: '複数タグで絞り込み',
-      description: '探しているお客様がすぐ見つかる',
+      description: 'お客様がすぐ見つかる',
       lead: '複数のタグで一度に絞り込めます',
     },
     reminders: {
@@ -48,10 +48,10 @@ export const plus: Translation<typeof english> = {
     unavailable: 'このバージョンの Najimi では購入できません。',
   },
   subscription: {
-    title: 'サブスクリプション',
+    title: 'ご利用プラン',
     freePlan: '無料プラン',
-    states: { free: '現在のプラン', active: '利用中', lapsed: '期限切れ' },
-    freeSummary: '顧客・予約・売上は件数無制限',
+    states: { free: '利用中', active: '利用中', lapsed: '期限切れ' },
+    freeSummary: '登録件数に上限なし',
     activeUntil: '{{date}}まで有効',
     endedOn: '{{date}}に終了しました',
     included: 'ご利用中の機能',

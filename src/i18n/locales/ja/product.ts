@@ -12,12 +12,12 @@ export const product: Translation<typeof english> = {
     kind: '種類',
     name: '名前',
     price: '価格（税込）',
-    duration: '所要時間（分）',
-    category: 'カテゴリ',
+    duration: '所要時間（分・任意）',
+    category: 'カテゴリ（任意）',
   },
   empty: {
-    title: 'メニュー・商品がまだありません',
-    message: '登録しておくと、予約の時間や売上の金額が自動で入ります。',
+    title: 'まだ登録がありません',
+    message: 'メニューや商品を登録すると、予約の時間や売上の金額が自動で入ります。',
   },
   picker: {
     search: 'メニュー・商品を検索',
