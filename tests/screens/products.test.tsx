@@ -119,6 +119,30 @@ describe('Products & services', () => {
 });
 
 describe('The product picker', () => {
+  async function startNewProduct() {
+    await renderApp({ url: '/sale' });
+    await tap('Add item');
+    await enterText('Search products and services', 'Head spa');
+    await tap('New product or service');
+    await enterText('Price (tax included)', '5000');
+  }
+
+  it('creates a product under the searched name', async () => {
+    await startNewProduct();
+
+    await tap('Add');
+
+    expect(screen.getByRole('button', { name: 'Edit Head spa, ¥5,000' })).toBeOnTheScreen();
+  });
+
+  it('asks before discarding a new product', async () => {
+    await startNewProduct();
+
+    fireEvent.press(screen.getAllByRole('button', { name: 'Close' }).at(-1));
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('shows the rest of a long list on request', async () => {
     await renderApp({
       url: '/sale',

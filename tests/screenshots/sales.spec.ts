@@ -18,13 +18,6 @@ defineScene('sales', { url: '/sales', shop: 'sample' }, async ({ page, t, tap, c
   await capture('sales-month');
   await page.getByRole('checkbox').nth(3).click();
   await capture('sales-month-selected-bar');
-  await tap(t('sale.breakdown.title'));
-  for (const grouping of ['payMethod', 'item', 'customer']) {
-    await tap(t(`sale.breakdown.groupings.${grouping}`), 'radio');
-    await page.getByRole('dialog').getByText(t('sale.total')).waitFor();
-    await capture(`sales-breakdown-${grouping}`);
-  }
-  await tap(t('common.close'));
   await tap(t('sale.period.units.year'), 'radio');
   await tap(t('sale.period.previous.year'));
   await waitForGraph(page, t('sale.graph.label.year'));
@@ -32,8 +25,19 @@ defineScene('sales', { url: '/sales', shop: 'sample' }, async ({ page, t, tap, c
   await capture('sales-year');
 });
 
-defineScene('saved sale', { url: '/sales', shop: 'sample' }, async ({ t, tap, capture }) => {
+defineScene('breakdown', { url: '/sales', shop: 'sample' }, async ({ page, t, tap, capture }) => {
+  await tap(t('sale.period.units.month'), 'radio');
+  await tap(t('sale.breakdown.title'));
+  for (const grouping of ['payMethod', 'item', 'customer']) {
+    await tap(t(`sale.breakdown.groupings.${grouping}`), 'radio');
+    await page.getByRole('dialog').getByText(t('sale.total')).waitFor();
+    await capture(`sales-breakdown-${grouping}`);
+  }
+});
+
+defineScene('saved sale', { url: '/sales', shop: 'sample' }, async ({ page, t, tap, capture }) => {
   await tap(/¥/);
+  await page.getByRole('button', { name: t('sale.bookNextVisit') }).waitFor();
   await capture('sale-edit');
   await tap(t('receipt.title'));
   await capture('sale-receipt-sheet');
@@ -88,6 +92,7 @@ defineScene(
     await page.getByRole('button', { name: t('common.add'), exact: true }).click();
     await capture('sale-long-name');
     await tap(t('sale.form.save', { total: '¥9,999,999' }));
+    await page.getByRole('checkbox').waitFor();
     await page.getByRole('button', { name: /¥9,999,999/ }).scrollIntoViewIfNeeded();
     await capture('sales-long-name');
     await tap(t('sale.breakdown.title'));

@@ -11,7 +11,7 @@ import { SectionTitle } from '@/components/common/Section';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { groupBy } from '@/domain/collections';
-import type { Product } from '@/domain/product';
+import { toProductFormValues, type Product } from '@/domain/product';
 import { useSubmit } from '@/hooks/useSubmit';
 
 import { ProductFields } from './ProductFields';
@@ -20,18 +20,6 @@ import { useProductForm } from './useProductForm';
 import { useProductSearch } from './useProductSearch';
 
 type SelectProduct = (product: Product) => void;
-
-function NewProductForm({ name, onSaved }: { name: string; onSaved: SelectProduct }) {
-  const { t } = useTranslation();
-  const { form, saveValues } = useProductForm({ name });
-  const saveAction = useSubmit(form, async (values) => onSaved(await saveValues(values)));
-  return (
-    <View className="gap-3">
-      <ProductFields form={form} />
-      <Button label={t('common.add')} onPress={saveAction.run} isLoading={saveAction.isRunning} />
-    </View>
-  );
-}
 
 function ProductResults({ searchText, onSelect }: { searchText: string; onSelect: SelectProduct }) {
   const { t } = useTranslation();
@@ -88,10 +76,17 @@ export function ProductPickerSheet({ onSelect, onClose, children }: ProductPicke
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [isCreating, setIsCreating] = useState(false);
+  const { form, saveValues } = useProductForm();
+  const saveAction = useSubmit(form, async (values) => selectProduct(await saveValues(values)));
 
   function selectProduct(product: Product) {
     onClose();
     onSelect(product);
+  }
+
+  function startNewProduct() {
+    form.reset(toProductFormValues({ name: searchText }));
+    setIsCreating(true);
   }
 
   return (
@@ -99,9 +94,17 @@ export function ProductPickerSheet({ onSelect, onClose, children }: ProductPicke
       title={t(isCreating ? 'product.newTitle' : 'product.listTitle')}
       onClose={onClose}
       isFullHeight
+      isDirty={form.formState.isDirty}
     >
       {isCreating ? (
-        <NewProductForm name={searchText} onSaved={selectProduct} />
+        <View className="gap-3">
+          <ProductFields form={form} />
+          <Button
+            label={t('common.add')}
+            onPress={saveAction.run}
+            isLoading={saveAction.isRunning}
+          />
+        </View>
       ) : (
         <>
           <SearchField
@@ -112,7 +115,7 @@ export function ProductPickerSheet({ onSelect, onClose, children }: ProductPicke
           <ListRow
             leading={<IconTile icon="plus" tone="accent" />}
             title={t('product.picker.create')}
-            onPress={() => setIsCreating(true)}
+            onPress={startNewProduct}
           />
           {children}
           <ProductResults searchText={searchText} onSelect={selectProduct} />

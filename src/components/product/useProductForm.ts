@@ -5,13 +5,13 @@ import { productFormSchema, toProductFormValues, type Product } from '@/domain/p
 import { useRecordId } from '@/hooks/useRecordId';
 import { useSaveProductMutation } from '@/store/api/productApi';
 
-/** Edits the product with `initialValues.id`, or a new one. */
-export function useProductForm(initialValues: Partial<Product> | undefined) {
-  const id = useRecordId(initialValues?.id);
+/** Edits `product`, or a new product when it is omitted. */
+export function useProductForm(product?: Product) {
+  const id = useRecordId(product?.id);
   const [saveProduct] = useSaveProductMutation();
   const form = useForm({
     resolver: zodResolver(productFormSchema),
-    defaultValues: toProductFormValues(initialValues),
+    defaultValues: toProductFormValues(product),
   });
 
   async function saveValues(values: Omit<Product, 'id' | 'hidden'>): Promise<Product> {

@@ -49,7 +49,7 @@ export function ReceiptSheet({ sale, customerName, onClose }: ReceiptSheetProps)
   });
 
   return (
-    <Sheet title={t('receipt.title')} onClose={onClose}>
+    <Sheet title={t('receipt.title')} onClose={onClose} isDirty={form.formState.isDirty}>
       <View className="gap-3">
         <View className="items-center rounded-card bg-inset p-3">
           <Text variant="title">{formatYen(sale.total)}</Text>

@@ -38,7 +38,11 @@ export function SaleLineSheet({ line, onSave, onRemove, onClose }: SaleLineSheet
   }
 
   return (
-    <Sheet title={line?.nameSnapshot ?? t('sale.lines.newTitle')} onClose={onClose}>
+    <Sheet
+      title={line?.nameSnapshot ?? t('sale.lines.newTitle')}
+      onClose={onClose}
+      isDirty={form.formState.isDirty}
+    >
       <View className="gap-3">
         {productId === null && (
           <FormTextField control={control} name="nameSnapshot" label={t('sale.lines.name')} />

@@ -22,7 +22,7 @@ function RowContent({ row, maxTotal }: { row: BreakdownRow; maxTotal: number }) 
         <Text color={row.isRemainder ? 'muted' : 'text'} numberOfLines={2} className="shrink">
           {row.label}
         </Text>
-        <Text variant="caption" color="muted" className="grow">
+        <Text variant="caption" color="muted" className="shrink-0 grow">
           {row.detail}
         </Text>
         <Text isBold={!row.isRemainder}>{formatYen(row.total)}</Text>

@@ -25,7 +25,7 @@ export function ChangePill({ summary }: { summary: SalesSummary }) {
   if (comparedSpans === null || changePercent === null || saleCount === 0) return null;
 
   const trend = getTrend(changePercent);
-  const change = t('sale.summary.change', {
+  const change = t(`sale.summary.change.${trend}`, {
     percent: formatInteger(Math.abs(changePercent)),
     span: formatPreviousSpan(period, comparedSpans),
   });

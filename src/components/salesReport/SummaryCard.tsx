@@ -10,6 +10,7 @@ import { getComparedSpans, type SalesPeriod } from '@/domain/salesPeriod';
 import type { SalesSummary } from '@/domain/salesReport';
 import { MINUTES_PER_HOUR } from '@/domain/time';
 import { useCurrentMinute, useToday } from '@/hooks/useClock';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useGetSalesSummaryQuery } from '@/store/api/salesReportApi';
 
 import { PeriodNavigator } from './PeriodNavigator';
@@ -49,6 +50,7 @@ interface SummaryCardProps {
 export function SummaryCard({ period, onChangePeriod }: SummaryCardProps) {
   const { t } = useTranslation();
   const { formatPeriod } = usePeriodLabels();
+  const hasRoomForEmptyGraph = !useIsShortWindow();
   const currentHour = Math.floor(useCurrentMinute() / MINUTES_PER_HOUR);
   const comparedSpans = getComparedSpans(period, useToday(), currentHour);
   const summaryQuery = useGetSalesSummaryQuery({ period, comparedSpans });
@@ -78,11 +80,13 @@ export function SummaryCard({ period, onChangePeriod }: SummaryCardProps) {
             >
               {formatYen(summary.total)}
             </Text>
-            <SummaryGraph
-              key={`${summary.period.unit} ${summary.period.date}`}
-              summary={summary}
-              onOpenPeriod={onChangePeriod}
-            />
+            {(summary.saleCount > 0 || hasRoomForEmptyGraph) && (
+              <SummaryGraph
+                key={`${summary.period.unit} ${summary.period.date}`}
+                summary={summary}
+                onOpenPeriod={onChangePeriod}
+              />
+            )}
             {summary.saleCount > 0 && <SummaryStats summary={summary} />}
           </>
         )}

@@ -58,10 +58,15 @@ export const sale: Translation<typeof english> = {
     saleCount: '会計数',
     average: '客単価',
     returning: 'リピーター',
-    change: '{{percent}}%（{{span}}比）',
-    increase: '増加 {{change}}',
-    decrease: '減少 {{change}}',
-    unchanged: '増減なし {{change}}',
+    // A bare percentage reads as a ratio to the previous total, not as a change.
+    change: {
+      increase: '{{span}}より{{percent}}%増',
+      decrease: '{{span}}より{{percent}}%減',
+      unchanged: '{{span}}と同水準',
+    },
+    increase: '{{change}}',
+    decrease: '{{change}}',
+    unchanged: '{{change}}',
     spanUntil: '{{date}} {{time}}時点',
     spanOfDays: '{{startDate}}〜{{endDay}}日',
     spanOfYear: '{{year}}{{endDate}}時点',
@@ -77,7 +82,7 @@ export const sale: Translation<typeof english> = {
       month: 'この月の売上はありません',
       year: 'この年の売上はありません',
     },
-    message: '予約を来店済みにするか、予約なしの売上を記録しましょう。',
+    message: '会計をすると、ここに表示されます。',
     action: '売上を記録',
   },
   breakdown: {
