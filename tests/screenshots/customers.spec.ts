@@ -80,6 +80,7 @@ defineScene('new customer', { url: '/customers' }, async ({ page, language, t, t
   await getBirthdayInput('month').fill('1');
   await getBirthdayInput('day').fill('14');
   await tap(t('common.save'));
+  await page.getByText(t('customer.detail.noCharts.title')).waitFor();
   await capture('customer-detail-long-name');
   await tap(t('common.back'));
   await capture('customer-list-long-name');

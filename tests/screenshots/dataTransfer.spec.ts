@@ -18,13 +18,25 @@ defineScene('import', { url: '/import' }, async ({ page, language, t, tap, captu
     ).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
   }
 
+  await capture('import-file');
   await chooseFile('customers.xlsx', 'PK\x03\x04');
+  await page.getByText(t('dataTransfer.fileProblems.workbook')).waitFor();
   await capture('import-file-refused');
+  await chooseFile('contacts.csv', 'Aoki Rin,090-0000-0001');
+  await page.getByText(t('dataTransfer.mapping.noHeader')).waitFor();
+  await capture('import-no-header');
+  await tap('Aoki Rin');
+  await capture('import-column-sheet');
+  await tap(t('dataTransfer.fields.skip'), 'radio');
+  await tap(t('common.back'));
   await chooseFile('customers.csv', FILES[language]);
+  await page.getByText('customers.csv').waitFor();
   await capture('import-columns');
   await page.getByRole('radio').first().click();
   await tap(t('dataTransfer.next'));
+  await page.getByText(t('dataTransfer.preview.sample')).waitFor();
   await capture('import-preview');
   await tap(t('dataTransfer.preview.start', { count: 2 }));
+  await page.getByText(t('dataTransfer.result.message')).waitFor();
   await capture('import-result');
 });

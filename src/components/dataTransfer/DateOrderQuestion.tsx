@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
-import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { RadioTiles } from '@/components/common/RadioTiles';
 import { Text } from '@/components/common/Text';
 import { parseImportedDate, type DateOrder } from '@/domain/import/parseDate';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -12,7 +12,7 @@ const DATE_ORDERS: DateOrder[] = ['monthFirst', 'dayFirst'];
 interface DateOrderQuestionProps {
   ambiguousText: string;
   order: DateOrder | undefined;
-  onChange: (order: DateOrder | undefined) => void;
+  onChange: (order: DateOrder) => void;
 }
 
 export function DateOrderQuestion({ ambiguousText, order, onChange }: DateOrderQuestionProps) {
@@ -27,7 +27,7 @@ export function DateOrderQuestion({ ambiguousText, order, onChange }: DateOrderQ
   return (
     <Card className="gap-3 border border-accent">
       <Text isBold>{question}</Text>
-      <SegmentedControl label={question} options={options} value={order} onChange={onChange} />
+      <RadioTiles label={question} options={options} value={order} onChange={onChange} />
     </Card>
   );
 }

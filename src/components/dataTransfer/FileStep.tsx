@@ -47,6 +47,7 @@ export function FileStep({ onRead }: { onRead: (fileName: string, sheet: Sheet) 
         />
       )}
       <EmptyState
+        isCompact={problem !== undefined}
         icon="table"
         title={t('dataTransfer.file.title')}
         message={t('dataTransfer.file.message')}

@@ -3,7 +3,9 @@ import { View } from 'react-native';
 
 import { Avatar } from '@/components/common/Avatar';
 import { Notice } from '@/components/common/Notice';
+import { RadioTiles, type TileOption } from '@/components/common/RadioTiles';
 import { Section } from '@/components/common/Section';
+import { Text } from '@/components/common/Text';
 import {
   getChosenSide,
   MERGE_SIDES,
@@ -13,7 +15,6 @@ import {
 } from '@/domain/customerMerge';
 import type { MergeComparison } from '@/store/api/mergeApi';
 
-import { ConflictChoice } from './ConflictChoice';
 import { useConflictText } from './useConflictText';
 
 interface MergeConflictsCardProps {
@@ -32,11 +33,12 @@ export function MergeConflictsCard({
   const { t } = useTranslation();
   const { getLabel, formatValue } = useConflictText(comparison.customItems);
 
-  function getOption(conflict: MergeConflict, side: MergeSide) {
-    if (conflict.key !== 'photoHash') return { text: formatValue(conflict, side) };
+  function buildOption(conflict: MergeConflict, side: MergeSide): TileOption<MergeSide> {
+    if (conflict.key !== 'photoHash') return { value: side, label: formatValue(conflict, side) };
     const { name, photoHash } = comparison[side];
     return {
-      text: t('merge.photoOf', { name, number: MERGE_SIDES.indexOf(side) + 1 }),
+      value: side,
+      label: t('merge.photoOf', { name, number: MERGE_SIDES.indexOf(side) + 1 }),
       picture: <Avatar name={name} photoHash={photoHash} size={64} />,
     };
   }
@@ -48,13 +50,17 @@ export function MergeConflictsCard({
     <Section title={t('merge.conflicts')}>
       <View className="gap-3 rounded-card bg-card p-3">
         {conflicts.map((conflict) => (
-          <ConflictChoice
-            key={conflict.key}
-            label={getLabel(conflict)}
-            getOption={(side) => getOption(conflict, side)}
-            value={getChosenSide(choices, conflict.key)}
-            onChange={(side) => onChange({ ...choices, [conflict.key]: side })}
-          />
+          <View key={conflict.key} className="gap-1">
+            <Text aria-hidden variant="caption" color="muted" className="px-1">
+              {getLabel(conflict)}
+            </Text>
+            <RadioTiles
+              label={getLabel(conflict)}
+              options={MERGE_SIDES.map((side) => buildOption(conflict, side))}
+              value={getChosenSide(choices, conflict.key)}
+              onChange={(side) => onChange({ ...choices, [conflict.key]: side })}
+            />
+          </View>
         ))}
       </View>
     </Section>

@@ -5,11 +5,11 @@ import { customer } from './customer';
 export const dataTransfer: Translation<typeof english> = {
   title: '取り込み・書き出し',
   sections: { customers: '顧客', records: '記録の書き出し' },
-  importCustomers: { title: '顧客を取り込む', subtitle: 'CSVやタブ区切りのファイルから' },
-  duplicates: { title: '重複をまとめる', subtitle: '二重に登録された顧客を探します' },
+  importCustomers: { title: '顧客を取り込む', subtitle: 'CSVファイルの名簿から' },
+  duplicates: { title: '重複を統合する', subtitle: '二重登録を見つけます' },
   export: {
     customers: '顧客を書き出す',
-    customersSubtitle: 'タグとカスタム項目を含む全員分',
+    customersSubtitle: 'タグ・カスタム項目も含む',
     sales: '売上を書き出す',
     reservations: '予約を書き出す',
     charts: 'カルテを書き出す',
@@ -22,7 +22,7 @@ export const dataTransfer: Translation<typeof english> = {
       lastMonth: '先月',
       thisYear: '今年',
       lastYear: '昨年',
-      all: 'すべての期間',
+      all: '全期間',
     },
   },
   columns: {
@@ -56,7 +56,7 @@ export const dataTransfer: Translation<typeof english> = {
     tooManyRows:
       'ファイルが{{rowCount}}行を超えています。いくつかに分けて、1つずつ取り込んでください。',
     workbook:
-      'これはCSVではなく、表計算ソフトのファイルです。Excelの「ファイル › 名前を付けて保存」で「CSV UTF-8」を選んで保存し、そのファイルを選んでください。',
+      'Excel形式のままでは取り込めません。「ファイル › 名前を付けて保存」で「CSV UTF-8」にして、そのファイルを選んでください。',
     notText: 'CSVやテキストのファイルではありません。名簿をCSV形式で保存してから選んでください。',
     noRows: 'このファイルには顧客のデータがありません。',
     unclosedQuote:
@@ -64,7 +64,7 @@ export const dataTransfer: Translation<typeof english> = {
   },
   mapping: {
     rowCount_other: '{{count, number}}行',
-    hint: '列をタップすると、取り込み先を変更できます。',
+    hint: '各列の取り込み先（タップで変更）',
     noHeader: '見出しが見つからなかったため、1行目もお客様として読み込みます。',
     useFirstRow: '見出しにする',
     noNameColumn: 'お客様の名前が入っている列を選んでください。',
@@ -91,13 +91,13 @@ export const dataTransfer: Translation<typeof english> = {
     newCount: '新規',
     existingCount: '登録済み',
     errorCount: '取り込めない行',
-    sample: '最初の数名',
+    sample: '取り込む内容の例',
     skippedColumns: '取り込まない列：{{headers}}',
     leftovers_other: '項目に入らない値が{{count, number}}件あります。メモに残します。',
     rowErrors: '取り込めない行',
     rowNumbers_other: '{{rowNumbers}}行目',
     nothingNew: 'このファイルから新しく追加するお客様はいません。',
-    start_other: '{{count, number}}名を取り込む',
+    start_other: '{{count, number}}人を取り込む',
     progress: '取り込み中…',
   },
   rowErrors: {
@@ -108,7 +108,7 @@ export const dataTransfer: Translation<typeof english> = {
     extraCells: '見出しより値の数が多くなっています',
   },
   result: {
-    title_other: '{{count, number}}名を取り込みました',
+    title_other: '{{count, number}}人を取り込みました',
     message: '顧客一覧に追加されています。',
     viewCustomers: '顧客一覧を見る',
     undo: '取り込みを取り消す',
