@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { listCustomItems } from '@/db/customItemRepository';
 import { listCustomerIdentities } from '@/db/importRepository';
-import { answerDialog, tap } from '@tests/support/actions';
+import { advanceTime, answerDialog, tap } from '@tests/support/actions';
 import { encodeUtf8 } from '@tests/support/importFiles';
 import { addSale } from '@tests/support/records';
 import { renderApp } from '@tests/support/renderApp';
@@ -36,6 +36,23 @@ describe('Import', () => {
 
     expect(screen.getByText('1 customer imported')).toBeOnTheScreen();
     expect(await listCustomerIdentities(database)).toMatchObject([{ name: 'Aoki Rin' }]);
+  });
+
+  it('adds nobody when it is discarded while running', async () => {
+    const { database } = await chooseFile('Name\nAoki Rin');
+    await tap('Next');
+    // An open transaction holds the import back.
+    const blockingTransaction = database.transaction(
+      () => new Promise((resolve) => setTimeout(resolve, 10_000)),
+    );
+    await tap('Import 1 customer');
+
+    await tap('Close');
+    await answerDialog('Discard');
+    await advanceTime(10_000);
+    await blockingTransaction;
+
+    expect(await listCustomerIdentities(database)).toEqual([]);
   });
 
   it('undoes an import', async () => {

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,15 +11,15 @@ import { StatRow } from '@/components/common/StatRow';
 import { Text } from '@/components/common/Text';
 import type { ImportedCustomer, ImportSource } from '@/domain/import/parseRow';
 import { formatInteger } from '@/domain/money';
-import { useAction } from '@/hooks/useAction';
+import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatBirthday } from '@/i18n/formatBirthday';
 import type { ImportResult } from '@/services/import/importCustomers';
 import type { ImportPreview } from '@/services/import/previewImport';
-import { useImportCustomersMutation } from '@/store/api/dataTransferApi';
 
 import { ImportStepLayout } from './ImportStepLayout';
 import { RowErrorSection } from './RowErrorSection';
+import { useImport } from './useImport';
 
 function SampleCustomerRow({ customer: { profile, tagNames } }: { customer: ImportedCustomer }) {
   const language = useLanguage();
@@ -57,7 +56,9 @@ function PreviewDetails({ source, preview }: { source: ImportSource; preview: Im
   const notices = [
     newCount === 0 && t('dataTransfer.preview.nothingNew'),
     skippedHeaders.length > 0 &&
-      t('dataTransfer.preview.skippedColumns', { headers: skippedHeaders.join(', ') }),
+      t('dataTransfer.preview.skippedColumns', {
+        headers: skippedHeaders.join(t('common.listSeparator')),
+      }),
     leftoverCount > 0 && t('dataTransfer.preview.leftovers', { count: leftoverCount }),
   ].filter((message) => message !== false);
 
@@ -98,18 +99,15 @@ interface PreviewStepProps {
 
 export function PreviewStep({ source, preview, onBack, onImported }: PreviewStepProps) {
   const { t } = useTranslation();
-  const [importCustomers] = useImportCustomersMutation();
-  const [progress, setProgress] = useState(0);
-  const importAction = useAction(async () => {
-    onImported(await importCustomers({ source, onProgress: setProgress }).unwrap());
-  });
+  const importAction = useImport(source, onImported);
+  useAndroidBackButton(onBack);
 
   const footer = importAction.isRunning ? (
     <View className="min-h-[50px] flex-1 justify-center gap-2">
       <Text variant="secondary" color="muted">
         {t('dataTransfer.preview.progress')}
       </Text>
-      <ProgressBar label={t('dataTransfer.preview.progress')} progress={progress} />
+      <ProgressBar label={t('dataTransfer.preview.progress')} progress={importAction.progress} />
     </View>
   ) : (
     <>

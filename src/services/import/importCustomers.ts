@@ -58,13 +58,22 @@ async function insertRows(
   };
 }
 
-/** Adds the new customers, with the tags and custom items that they need, in one transaction. */
+/**
+ * Adds the new customers, with the tags and custom items that they need, in one transaction. Aborting
+ * `signal` rolls it back after the current batch and rejects.
+ */
 export function importCustomers(
   { database, adapters }: AppContext,
   source: ImportSource,
   onProgress: ReportProgress,
+  signal?: AbortSignal,
 ): Promise<ImportResult> {
+  function reportProgress(progress: number) {
+    if (signal?.aborted) throw new Error(`Import aborted at progress ${progress}`);
+    onProgress(progress);
+  }
+
   return database.transaction((transaction) =>
-    insertRows(transaction, adapters.cryptography.createUuid, source, onProgress),
+    insertRows(transaction, adapters.cryptography.createUuid, source, reportProgress),
   );
 }

@@ -23,10 +23,10 @@ const dataTransferApi = baseApi.injectEndpoints({
     }),
     importCustomers: build.mutation<
       ImportResult,
-      { source: ImportSource; onProgress: (progress: number) => void }
+      { source: ImportSource; onProgress: (progress: number) => void; signal: AbortSignal }
     >({
-      queryFn: createQueryFn((context, { source, onProgress }) =>
-        importCustomers(context, source, onProgress),
+      queryFn: createQueryFn((context, { source, onProgress, signal }) =>
+        importCustomers(context, source, onProgress, signal),
       ),
       invalidatesTags: IMPORTED_TAGS,
     }),
