@@ -9,8 +9,7 @@ import { PhotoGridField } from '@/components/photo/PhotoGridField';
 import { MAX_CHART_PHOTO_COUNT } from '@/domain/chart';
 import { toChartFormValues } from '@/domain/chartForm';
 import type { LocalDate } from '@/domain/date';
-import { useAction } from '@/hooks/useAction';
-import { useDialog } from '@/hooks/useDialog';
+import { useDeletion } from '@/hooks/useDeletion';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { usePreferences, useUpdatePreferences } from '@/hooks/usePreferences';
 import { useRecordId } from '@/hooks/useRecordId';
@@ -32,7 +31,6 @@ interface ChartEditorProps extends ChartEditorData {
 export function ChartEditor({ customer, chart, previousChart, date }: ChartEditorProps) {
   const { t } = useTranslation();
   const { showSuccess } = useSnackbar();
-  const { requestConfirmation } = useDialog();
   const { chartTemplate } = usePreferences();
   const updatePreferences = useUpdatePreferences();
   const [saveChart] = useSaveChartMutation();
@@ -50,17 +48,13 @@ export function ChartEditor({ customer, chart, previousChart, date }: ChartEdito
     leaveScreen();
   });
 
-  const deleteAction = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const deleteAction = useDeletion({
+    getQuestion: () => ({
       title: t('chart.deleteDialog.title'),
       message: t('chart.deleteDialog.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await deleteChart(id).unwrap();
-    showSuccess(t('common.deleted'));
-    leaveScreen();
+    }),
+    deleteRecord: () => deleteChart(id).unwrap(),
+    onDeleted: leaveScreen,
   });
 
   return (

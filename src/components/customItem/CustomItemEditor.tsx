@@ -9,8 +9,7 @@ import { SwitchRow } from '@/components/common/SwitchRow';
 import { FormScreen } from '@/components/layout/FormScreen';
 import type { CustomItem, CustomItemWithCount } from '@/domain/customItem';
 import { createCustomItemFormSchema, toCustomItemFormValues } from '@/domain/customItemForm';
-import { useAction } from '@/hooks/useAction';
-import { useDialog } from '@/hooks/useDialog';
+import { useDeletion } from '@/hooks/useDeletion';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useRecordId } from '@/hooks/useRecordId';
 import { useSnackbar } from '@/hooks/useSnackbar';
@@ -28,7 +27,6 @@ interface CustomItemEditorProps {
 export function CustomItemEditor({ item, otherItems }: CustomItemEditorProps) {
   const { t } = useTranslation();
   const { showSuccess } = useSnackbar();
-  const { requestConfirmation } = useDialog();
   const [saveCustomItem] = useSaveCustomItemMutation();
   const [deleteCustomItem] = useDeleteCustomItemMutation();
   const id = useRecordId(item?.id);
@@ -46,17 +44,13 @@ export function CustomItemEditor({ item, otherItems }: CustomItemEditorProps) {
     leaveScreen();
   });
 
-  const deleteAction = useAction(async ({ label }: CustomItem) => {
-    const isConfirmed = await requestConfirmation({
+  const deleteAction = useDeletion({
+    getQuestion: ({ label }: CustomItem) => ({
       title: t('customItem.deleteDialog.title', { label }),
       message: t('customItem.deleteDialog.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await deleteCustomItem(id).unwrap();
-    showSuccess(t('common.deleted'));
-    leaveScreen();
+    }),
+    deleteRecord: (storedItem) => deleteCustomItem(storedItem.id).unwrap(),
+    onDeleted: leaveScreen,
   });
 
   return (

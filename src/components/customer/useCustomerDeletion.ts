@@ -2,16 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { Customer } from '@/domain/customer';
 import type { DeletionCounts } from '@/domain/customerHistory';
-import { useAction } from '@/hooks/useAction';
-import { useDialog } from '@/hooks/useDialog';
-import { useSnackbar } from '@/hooks/useSnackbar';
+import { useDeletion } from '@/hooks/useDeletion';
 import { useDeleteCustomerMutation, useLazyGetDeletionCountsQuery } from '@/store/api/customerApi';
 
 /** Returns an action that says what would be erased, and deletes the customer once confirmed. */
 export function useCustomerDeletion(onDeleted: () => void) {
   const { t } = useTranslation();
-  const { showSuccess } = useSnackbar();
-  const { requestConfirmation } = useDialog();
   const [getDeletionCounts] = useLazyGetDeletionCountsQuery();
   const [deleteCustomer] = useDeleteCustomerMutation();
 
@@ -32,16 +28,12 @@ export function useCustomerDeletion(onDeleted: () => void) {
         });
   }
 
-  return useAction(async ({ id, name }: Customer) => {
-    const isConfirmed = await requestConfirmation({
+  return useDeletion({
+    getQuestion: async ({ id, name }: Customer) => ({
       title: t('customer.deleteDialog.title', { name }),
       message: describeDeletion(await getDeletionCounts(id).unwrap()),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await deleteCustomer(id).unwrap();
-    showSuccess(t('common.deleted'));
-    onDeleted();
+    }),
+    deleteRecord: ({ id }) => deleteCustomer(id).unwrap(),
+    onDeleted,
   });
 }

@@ -12,8 +12,7 @@ import { Text } from '@/components/common/Text';
 import { StackHeader } from '@/components/layout/Header';
 import { Screen, ScreenScrollView } from '@/components/layout/Screen';
 import type { TagWithCount } from '@/domain/tag';
-import { useAction } from '@/hooks/useAction';
-import { useDialog } from '@/hooks/useDialog';
+import { useDeletion } from '@/hooks/useDeletion';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { useDeleteTagMutation, useListTagsQuery } from '@/store/api/tagApi';
 
@@ -58,26 +57,21 @@ function TagList({ tags, onOpen }: TagListProps) {
 export function TagListScreen() {
   const { t } = useTranslation();
   const { showSuccess } = useSnackbar();
-  const { requestConfirmation } = useDialog();
   const tagsQuery = useListTagsQuery();
   const [deleteTag] = useDeleteTagMutation();
   const [openSheet, setOpenSheet] = useState<{ tag?: TagWithCount }>();
   const editedTag = openSheet?.tag;
 
-  const deleteAction = useAction(async ({ id, name, customerCount }: TagWithCount) => {
-    const isConfirmed = await requestConfirmation({
+  const deleteAction = useDeletion({
+    getQuestion: ({ name, customerCount }: TagWithCount) => ({
       title: t('tag.deleteDialog.title', { name }),
       message:
         customerCount === 0
           ? t('tag.deleteDialog.unused')
           : t('tag.deleteDialog.message', { count: customerCount }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await deleteTag(id).unwrap();
-    setOpenSheet(undefined);
-    showSuccess(t('common.deleted'));
+    }),
+    deleteRecord: ({ id }) => deleteTag(id).unwrap(),
+    onDeleted: () => setOpenSheet(undefined),
   });
 
   return (
