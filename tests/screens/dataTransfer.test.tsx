@@ -65,6 +65,23 @@ describe('Import', () => {
     expect(await listCustomerIdentities(database)).toEqual([]);
   });
 
+  it('leads to the possible duplicates that it has added', async () => {
+    await chooseFile('Name\nAoki Rin\nAoki Rin');
+    await finishImport();
+
+    await tap('Review');
+
+    expect(screen.getByText('Same name')).toBeOnTheScreen();
+  });
+
+  it('previews the value of a custom item', async () => {
+    await chooseFile('Name,Pacemaker [yesno]\nAoki Rin,1');
+
+    await tap('Next');
+
+    expect(screen.getByText('Pacemaker: Yes')).toBeOnTheScreen();
+  });
+
   it('sends a column to a new custom item', async () => {
     const { database } = await chooseFile('Name,Instrument\nAoki Rin,Piano');
 

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar } from '@/components/common/Avatar';
 import { Button } from '@/components/common/Button';
 import { Card, ListCard } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
@@ -9,43 +8,16 @@ import { ProgressBar } from '@/components/common/ProgressBar';
 import { Section } from '@/components/common/Section';
 import { StatRow } from '@/components/common/StatRow';
 import { Text } from '@/components/common/Text';
-import type { ImportedCustomer, ImportSource } from '@/domain/import/parseRow';
+import type { ImportSource } from '@/domain/import/parseRow';
 import { formatInteger } from '@/domain/money';
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
-import { useLanguage } from '@/hooks/useLanguage';
-import { formatBirthday } from '@/i18n/formatBirthday';
 import type { ImportResult } from '@/services/import/importCustomers';
 import type { ImportPreview } from '@/services/import/previewImport';
 
 import { ImportStepLayout } from './ImportStepLayout';
 import { RowErrorSection } from './RowErrorSection';
+import { SampleCustomerRow } from './SampleCustomerRow';
 import { useImport } from './useImport';
-
-function SampleCustomerRow({ customer: { profile, tagNames } }: { customer: ImportedCustomer }) {
-  const language = useLanguage();
-  const { name, nameReading, phone, email, birthday, address, alertNote, memo } = profile;
-  const details = [
-    nameReading,
-    phone,
-    email,
-    birthday && formatBirthday(birthday, language),
-    address,
-    ...tagNames,
-    alertNote,
-    memo,
-  ];
-  return (
-    <View accessible className="flex-row gap-3 py-3">
-      <Avatar name={name} size={40} />
-      <View className="flex-1 justify-center">
-        <Text isBold>{name}</Text>
-        <Text variant="secondary" color="muted" numberOfLines={5}>
-          {details.filter(Boolean).join(' · ')}
-        </Text>
-      </View>
-    </View>
-  );
-}
 
 function PreviewDetails({ source, preview }: { source: ImportSource; preview: ImportPreview }) {
   const { t } = useTranslation();
@@ -81,7 +53,7 @@ function PreviewDetails({ source, preview }: { source: ImportSource; preview: Im
         <Section title={t('dataTransfer.preview.sample')}>
           <ListCard>
             {sampleCustomers.map((customer, index) => (
-              <SampleCustomerRow key={index} customer={customer} />
+              <SampleCustomerRow key={index} customer={customer} columns={source.columns} />
             ))}
           </ListCard>
         </Section>

@@ -3,15 +3,35 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
+import { Notice } from '@/components/common/Notice';
 import { useAction } from '@/hooks/useAction';
 import { useDialog } from '@/hooks/useDialog';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { routes } from '@/navigation/routes';
 import type { ImportResult } from '@/services/import/importCustomers';
 import { useUndoImportMutation } from '@/store/api/dataTransferApi';
+import { useListDuplicatePairsInfiniteQuery } from '@/store/api/mergeApi';
 
 import { ImportStepLayout } from './ImportStepLayout';
 import { RowErrorSection } from './RowErrorSection';
+
+function DuplicateNotice() {
+  const { t } = useTranslation();
+  const { data } = useListDuplicatePairsInfiniteQuery();
+  if (!data?.pages[0]?.items.length) return null;
+  return (
+    <Notice
+      tone="info"
+      icon="call-merge"
+      message={t('dataTransfer.result.duplicates')}
+      action={{
+        label: t('dataTransfer.result.reviewDuplicates'),
+        // This screen is replaced, because an undo after a merge could remove an earlier customer.
+        onPress: () => router.replace(routes.duplicates),
+      }}
+    />
+  );
+}
 
 export function ResultStep({ result, onUndone }: { result: ImportResult; onUndone: () => void }) {
   const { t } = useTranslation();
@@ -50,6 +70,7 @@ export function ResultStep({ result, onUndone }: { result: ImportResult; onUndon
       >
         <Button variant="text" label={t('dataTransfer.result.undo')} onPress={undoAction.run} />
       </EmptyState>
+      <DuplicateNotice />
       <RowErrorSection rowErrors={result.rowErrors} />
     </ImportStepLayout>
   );
