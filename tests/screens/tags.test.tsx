@@ -60,6 +60,16 @@ describe('Tags', () => {
     expect(screen.getByText('No tags yet')).toBeOnTheScreen();
   });
 
+  it('asks before closing a sheet with a typed name', async () => {
+    await renderApp({ url: '/tags' });
+    await tap('New tag');
+    await enterText('Tag name', 'Gold');
+
+    await tap('Close');
+
+    expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  });
+
   it('keeps the sheet open when the disk is full', async () => {
     await renderApp({ url: '/tags', arrange: ({ database }) => failWrites(database, 'tags') });
 

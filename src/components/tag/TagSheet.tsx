@@ -44,7 +44,11 @@ export function TagSheet({ tag, allTags, onSaved, onDelete, onClose }: TagSheetP
   });
 
   return (
-    <Sheet title={t(tag ? 'tag.editTitle' : 'tag.newTitle')} onClose={onClose}>
+    <Sheet
+      title={t(tag ? 'tag.editTitle' : 'tag.newTitle')}
+      isDirty={form.formState.isDirty}
+      onClose={onClose}
+    >
       <View className="gap-4">
         <FormTextField
           control={form.control}
@@ -61,7 +65,10 @@ export function TagSheet({ tag, allTags, onSaved, onDelete, onClose }: TagSheetP
             <TagPill tag={{ name: name.trim() || t('tag.preview'), color }} />
           </View>
         </View>
-        <TagColorPicker value={color} onChange={(newColor) => form.setValue('color', newColor)} />
+        <TagColorPicker
+          value={color}
+          onChange={(newColor) => form.setValue('color', newColor, { shouldDirty: true })}
+        />
         <View className="flex-row gap-3">
           {onDelete && (
             <Button
