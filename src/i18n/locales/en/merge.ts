@@ -34,7 +34,7 @@ export const merge = {
     intro: 'Two people can share a name. Open a pair to compare them before you merge.',
     empty: {
       title: 'No duplicates found',
-      message: 'To merge any two customers, open one of them and choose Merge.',
+      message: 'You can merge any two customers from the Profile tab of either one.',
     },
     matches: {
       name: 'Same name',

@@ -1,6 +1,6 @@
+import { customer } from './customer';
 import type { Translation } from '../../translation';
 import type { dataTransfer as english } from '../en/dataTransfer';
-import { customer } from './customer';
 
 export const dataTransfer: Translation<typeof english> = {
   title: '取り込み・書き出し',

@@ -34,7 +34,7 @@ export const merge: Translation<typeof english> = {
     intro: '同姓同名の別のお客様の場合もあります。開いて見比べてから統合してください。',
     empty: {
       title: '重複は見つかりませんでした',
-      message: '顧客の画面から、任意の2件を統合することもできます。',
+      message: '候補にないお客様も、顧客の「プロフィール」から統合できます。',
     },
     matches: {
       name: '同じ名前',
