@@ -30,7 +30,7 @@ export const common: Translation<typeof english> = {
     title: '変更を破棄しますか？',
     message: '入力した内容はまだ保存されていません。',
     confirm: '破棄する',
-    cancel: '編集を続ける',
+    cancel: '編集に戻る',
   },
   tabs: { calendar: 'カレンダー', customers: '顧客', sales: '売上', other: 'その他' },
   status: {

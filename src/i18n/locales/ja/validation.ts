@@ -8,6 +8,6 @@ export const validation: Translation<typeof english> = {
   integer: '{{min}}〜{{max}}の整数を入力してください',
   date: '正しい日付を入力してください',
   phone: '電話番号を入力してください（例：090-1234-5678）',
-  email: 'メールアドレスを入力してください（例：hana@example.com）',
+  email: '正しいメールアドレスを入力してください（例：hana@example.com）',
   checkFields: '赤く表示された項目を確認してください',
 };
