@@ -1,8 +1,13 @@
+const path = require('node:path');
+
 const { light } = require('./src/theme/palette.json');
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: { relative: true, files: ['./src/**/*.{ts,tsx}', './dev/{menu,fakes}/**/*.tsx'] },
+  // Absolute, because the development project root shares this file.
+  content: ['src/**/*.{ts,tsx}', 'dev/{menu,fakes}/**/*.tsx'].map((glob) =>
+    path.join(__dirname, glob),
+  ),
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
