@@ -20,7 +20,8 @@ export function RootStack() {
   return (
     <ThemeProvider value={navigationTheme}>
       <Stack
-        screenOptions={{ headerShown: false }}
+        // iOS 26's full-screen back gesture would compete with the day and photo pagers.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         screenLayout={({ children }) => <Portal.Host>{children}</Portal.Host>}
       />
       <AppEffects />
