@@ -29,6 +29,7 @@ defineScene('new reservation', { url: '/reservation?start=840', shop: 'sample' }
   await capture('reservation-picker-search');
 
   await tap(t('common.clear'));
+  await page.getByText(t('reservation.picker.recent')).waitFor();
   await pickFirstRecentCustomer(scene);
   await capture('reservation-new');
 

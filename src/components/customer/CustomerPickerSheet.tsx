@@ -115,6 +115,7 @@ export function CustomerPickerSheet({
         <ListRow
           leading={<IconTile icon="card-account-phone-outline" tone="info" size={40} />}
           title={t('reservation.picker.addDetails')}
+          subtitle={t('reservation.picker.addHint')}
           onPress={() => setDraft(typedCustomer)}
         />
       )}

@@ -25,7 +25,7 @@ export const reservation: Translation<typeof english> = {
   },
   customer: {
     choose: 'お客様を選ぶ',
-    chooseHint: '検索するか、新しいお名前を入力',
+    chooseHint: '検索、または新規登録',
     new: '新規のお客様',
     noVisits: '来店履歴なし',
     lastVisit: '前回 {{date}}',
@@ -41,7 +41,7 @@ export const reservation: Translation<typeof english> = {
     add: '「{{name}}」を追加',
     addHint: '新規のお客様として',
     addNamesakeHint: '同姓同名の別のお客様として',
-    addDetails: 'ふりがな・電話番号も入力して追加',
+    addDetails: 'ふりがな・電話つきで追加',
     name: '名前',
     reading: 'ふりがな（任意）',
     phone: '電話番号（任意）',
@@ -69,7 +69,7 @@ export const reservation: Translation<typeof english> = {
     warningWithMore: '{{items}}ほか{{count}}件と重なっています',
   },
   saleRemoval: {
-    notice: 'このステータスで保存すると、会計が削除されます。',
+    notice: '保存すると、会計が削除されます。',
     title: '会計を削除しますか？',
     message: '来店済みではなくなるため、この予約の会計は売上から削除されます。',
     confirm: '会計を削除',
@@ -89,7 +89,7 @@ export const reservation: Translation<typeof english> = {
     closing: 'ご都合が変わりましたら、お早めにご連絡ください。お待ちしております。',
   },
   blockedTime: {
-    newTitle: '新しい予定',
+    newTitle: '予定を追加',
     editTitle: '予定',
     offer: '予約以外の予定を入れる',
     offerHint: '休憩・お休み・外出など',
