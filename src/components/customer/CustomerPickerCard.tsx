@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Avatar } from '@/components/common/Avatar';
 import { FieldError } from '@/components/common/FieldError';
 import { ListRow } from '@/components/common/ListRow';
+import { Skeleton } from '@/components/common/Skeleton';
 import type { CustomerSelection } from '@/domain/customerSelection';
 import { useFormatDate } from '@/hooks/useFormatDate';
 import { useGetCustomerQuery, useGetCustomerStatsQuery } from '@/store/api/customerApi';
@@ -17,8 +18,10 @@ interface CustomerDescription {
   photoHash?: string | null;
 }
 
-/** Returns null without a selection. */
-function useCustomerDescription(selection: CustomerSelection | null): CustomerDescription | null {
+/** Returns null without a selection, and undefined while the customer loads. */
+function useCustomerDescription(
+  selection: CustomerSelection | null,
+): CustomerDescription | null | undefined {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatDate();
   const customerId = selection?.type === 'existing' ? selection.id : skipToken;
@@ -32,7 +35,7 @@ function useCustomerDescription(selection: CustomerSelection | null): CustomerDe
     return { title: selection.name, subtitle, avatarName: selection.name };
   }
   if (customer === undefined) {
-    return { title: t(error ? 'errors.loadTitle' : 'common.loading'), subtitle: '' };
+    return error ? { title: t('errors.loadTitle'), subtitle: '' } : undefined;
   }
   if (customer === null || customer.deleted) {
     return { title: t('common.deletedCustomer'), subtitle: '' };
@@ -70,6 +73,8 @@ export function CustomerPickerCard({
 }: CustomerPickerCardProps) {
   const { t } = useTranslation();
   const description = useCustomerDescription(selection);
+  if (description === undefined) return <Skeleton rowCount={1} />;
+
   const { title, subtitle } = description ??
     placeholder ?? {
       title: t('reservation.customer.choose'),

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
@@ -15,8 +16,28 @@ import { formatYen } from '@/domain/money';
 import type { Product } from '@/domain/product';
 import { selectBookableServices } from '@/domain/reservationForm';
 import { useListProductsQuery } from '@/store/api/productApi';
+import { useTheme } from '@/theme/ThemeProvider';
 
 const MAX_CHIP_COUNT = 12;
+const FADE_WIDTH = 32;
+
+/** Fades out the end of the preceding row, which shows that the row scrolls. */
+function TrailingFade() {
+  const { colors } = useTheme();
+  return (
+    <LinearGradient
+      colors={[`${colors.card}00`, colors.card]}
+      start={[0, 0]}
+      end={[1, 0]}
+      style={{
+        width: FADE_WIDTH,
+        marginLeft: -FADE_WIDTH,
+        alignSelf: 'stretch',
+        pointerEvents: 'none',
+      }}
+    />
+  );
+}
 
 function ItemRow({ item, onRemove }: { item: Product; onRemove: () => void }) {
   const { t } = useTranslation();
@@ -65,7 +86,7 @@ function AddItemRow({ items, onAdd, onOpenPicker }: AddItemRowProps) {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ gap: 8, paddingRight: 8 }}
+        contentContainerStyle={{ gap: 8, paddingRight: FADE_WIDTH }}
       >
         {services.map((service) => (
           <Chip
@@ -77,11 +98,12 @@ function AddItemRow({ items, onAdd, onOpenPicker }: AddItemRowProps) {
           />
         ))}
       </ScrollView>
+      <TrailingFade />
       <Pressable
         role="button"
         aria-label={t('reservation.items.allLabel')}
         onPress={onOpenPicker}
-        className="min-h-11 min-w-11 items-end justify-center border-l border-border pl-3 active:opacity-60"
+        className="min-h-11 min-w-11 items-end justify-center pl-2 active:opacity-60"
       >
         <Text isBold color="accentText">
           {t('reservation.items.all')}
