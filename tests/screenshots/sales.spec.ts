@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { defineScene } from './defineScene';
 
 const LONG_ITEM_NAME = 'Premium bridal package with a rehearsal';
@@ -46,6 +48,7 @@ defineScene('saved sale', { url: '/sales', shop: 'sample' }, async ({ page, t, t
     .getByRole('button', { name: t('common.close') })
     .click();
   await tap(t('sale.lines.add'));
+  await expect(page.getByRole('searchbox')).toBeInViewport();
   await capture('product-picker');
 });
 

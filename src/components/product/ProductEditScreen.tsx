@@ -5,8 +5,7 @@ import { Card } from '@/components/common/Card';
 import { FormLoader } from '@/components/layout/FormLoader';
 import { FormScreen } from '@/components/layout/FormScreen';
 import type { Product } from '@/domain/product';
-import { useAction } from '@/hooks/useAction';
-import { useDialog } from '@/hooks/useDialog';
+import { useDeletion } from '@/hooks/useDeletion';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { textParam, useRouteParams } from '@/hooks/useRouteParams';
 import { useSnackbar } from '@/hooks/useSnackbar';
@@ -19,7 +18,6 @@ import { useProductForm } from './useProductForm';
 function ProductEditor({ product }: { product?: Product }) {
   const { t } = useTranslation();
   const { showSuccess } = useSnackbar();
-  const { requestConfirmation } = useDialog();
   const [hideProduct] = useHideProductMutation();
   const { form, saveValues } = useProductForm(product);
   const leaveScreen = useLeaveGuard(form.formState.isDirty);
@@ -30,17 +28,13 @@ function ProductEditor({ product }: { product?: Product }) {
     leaveScreen();
   });
 
-  const deleteAction = useAction(async ({ id, name }: Product) => {
-    const isConfirmed = await requestConfirmation({
+  const deleteAction = useDeletion({
+    getQuestion: ({ name }: Product) => ({
       title: t('product.deleteDialog.title', { name }),
       message: t('product.deleteDialog.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await hideProduct(id).unwrap();
-    showSuccess(t('common.deleted'));
-    leaveScreen();
+    }),
+    deleteRecord: ({ id }) => hideProduct(id).unwrap(),
+    onDeleted: leaveScreen,
   });
 
   return (

@@ -8,8 +8,7 @@ import { FormScreen } from '@/components/layout/FormScreen';
 import { useSalesPeriod } from '@/components/salesReport/useSalesPeriod';
 import { formatYen } from '@/domain/money';
 import { isSavedSale, type Sale, type SaleDraft } from '@/domain/sale';
-import { useAction } from '@/hooks/useAction';
-import { useDialog } from '@/hooks/useDialog';
+import { useDeletion } from '@/hooks/useDeletion';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useRecordId } from '@/hooks/useRecordId';
 import { textParam, useRouteParams } from '@/hooks/useRouteParams';
@@ -30,25 +29,19 @@ import { SaleTotalsCard } from './SaleTotalsCard';
 import { SavedSaleActions } from './SavedSaleActions';
 import { useSaleAmounts, useSaleForm } from './useSaleForm';
 
-function useDeleteSaleAction(onDeleted: () => void) {
+function useSaleDeletion(onDeleted: () => void) {
   const { t } = useTranslation();
-  const { showSuccess } = useSnackbar();
-  const { requestConfirmation } = useDialog();
   const [deleteSale] = useDeleteSaleMutation();
 
-  return useAction(async ({ id, total, reservationId }: Sale) => {
-    const isConfirmed = await requestConfirmation({
+  return useDeletion({
+    getQuestion: ({ total, reservationId }: Sale) => ({
       title: t('sale.deleteDialog.title'),
       message: t(`sale.deleteDialog.${reservationId ? 'messageWithReservation' : 'message'}`, {
         total: formatYen(total),
       }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await deleteSale(id).unwrap();
-    showSuccess(t('common.deleted'));
-    onDeleted();
+    }),
+    deleteRecord: ({ id }) => deleteSale(id).unwrap(),
+    onDeleted,
   });
 }
 
@@ -63,7 +56,7 @@ function SaleEditor({ draft }: { draft: SaleDraft }) {
   const { isDirty } = form.formState;
   const total = formatYen(useSaleAmounts(form).total);
   const leaveScreen = useLeaveGuard(isDirty);
-  const deleteAction = useDeleteSaleAction(leaveScreen);
+  const deleteAction = useSaleDeletion(leaveScreen);
   const { data: initialCustomer } = useGetCustomerQuery(draft.customerId ?? skipToken);
   const deletedCustomerId = initialCustomer?.deleted ? initialCustomer.id : undefined;
 
