@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { eraseCustomer, findCustomer } from '@/db/customerRepository';
 import { countCustomers } from '@/db/customerSearchRepository';
@@ -157,6 +157,18 @@ describe('Customer picker', () => {
       nameReading: 'さとう はな',
       phone: '09000001234',
     });
+  });
+
+  it("asks before closing a new customer's edited details", async () => {
+    await renderApp({ url: '/reservation' });
+    await pickNewCustomer('Sato Hana');
+    await tap('Sato Hana');
+    await enterText('Phone (optional)', '09000001234');
+
+    fireEvent.press(within(screen.getByLabelText('New customer')).getByLabelText('Close'));
+    await waitUntilIdle();
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('shows the error of a typed name that is too long', async () => {

@@ -44,6 +44,7 @@ export function CustomerPickerSheet({
   const { t } = useTranslation();
   const [inputText, setInputText] = useState('');
   const [draft, setDraft] = useState<NewCustomer | null>(value?.type === 'new' ? value : null);
+  const [isDraftEdited, setIsDraftEdited] = useState(false);
   const searchText = inputText.trim();
   const nameQuery = useListCustomersByNameQuery(searchText);
   const nameMatches = (nameQuery.data ?? []).filter(({ id }) => id !== excludedId);
@@ -73,8 +74,18 @@ export function CustomerPickerSheet({
 
   if (draft) {
     return (
-      <Sheet title={t('reservation.customer.new')} onClose={onClose} isFullHeight>
-        <NewCustomerForm initialValues={draft} onSubmit={selectNew} onBack={() => setDraft(null)} />
+      <Sheet
+        title={t('reservation.customer.new')}
+        onClose={onClose}
+        isDirty={draft !== value || isDraftEdited}
+        isFullHeight
+      >
+        <NewCustomerForm
+          initialValues={draft}
+          onEdit={() => setIsDraftEdited(true)}
+          onSubmit={selectNew}
+          onBack={() => setDraft(null)}
+        />
       </Sheet>
     );
   }

@@ -11,12 +11,13 @@ import { useSubmit } from '@/hooks/useSubmit';
 
 interface NewCustomerFormProps {
   initialValues: NewCustomer;
+  onEdit: () => void;
   onSubmit: (customer: NewCustomer) => void;
   onBack: () => void;
 }
 
 /** The few fields that are worth asking for while a new customer is on the phone. */
-export function NewCustomerForm({ initialValues, onSubmit, onBack }: NewCustomerFormProps) {
+export function NewCustomerForm({ initialValues, onEdit, onSubmit, onBack }: NewCustomerFormProps) {
   const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(newCustomerSchema),
@@ -27,10 +28,14 @@ export function NewCustomerForm({ initialValues, onSubmit, onBack }: NewCustomer
     },
   });
   const { control, trigger } = form;
+  const { isDirty } = form.formState;
   const submitAction = useSubmit(form, async (customer) => onSubmit(customer));
 
   // An invalid name typed in the search field opens this form, which must say what is wrong.
   useEffect(() => void trigger('name'), [trigger]);
+  useEffect(() => {
+    if (isDirty) onEdit();
+  }, [isDirty, onEdit]);
 
   return (
     <View className="gap-3">
