@@ -21,7 +21,7 @@ export function BackupRow() {
   return (
     <ListRow
       leading={<IconTile icon="cloud-upload-outline" tone="info" />}
-      title={t('backup.title')}
+      title={t('backup.rowTitle')}
       value={isRunning ? t('backup.running.backup') : ageText}
       trailing={<PlusPill feature="backup" />}
       onPress={() => router.push(routes.backup)}

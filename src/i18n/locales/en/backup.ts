@@ -1,5 +1,6 @@
 export const backup = {
   title: 'Backup/Restore',
+  rowTitle: 'Backup/Restore',
   backUpNow: 'Back up now',
   reminderAction: 'Back up now',
   restore: 'Restore',

@@ -3,6 +3,7 @@ import type { backup as english } from '../en/backup';
 
 export const backup: Translation<typeof english> = {
   title: 'バックアップ/復元',
+  rowTitle: 'バックアップ',
   backUpNow: '今すぐバックアップ',
   reminderAction: '今すぐ実行',
   restore: '復元',
