@@ -27,6 +27,8 @@ async function startDev(): Promise<void> {
 
   const expoArguments = ['start', __dirname, ...process.argv.slice(2)];
   const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
+    // NativeWind applies its stylesheet on phones only when the project root is the working directory.
+    cwd: __dirname,
     env: { ...process.env, EXPO_PUBLIC_API_PORT: String(backupServer?.port ?? DEFAULT_API_PORT) },
     stdio: 'inherit',
   });
