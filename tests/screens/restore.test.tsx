@@ -137,6 +137,17 @@ describe('the offer to restore the latest backup', () => {
     expect(screen.getByText('Sato Hana')).toBeOnTheScreen();
   });
 
+  it('stays for a retry when the connection is lost', async () => {
+    const { server } = await renderBackupApp({ arrange: ({ backUp }) => backUp() });
+    server.mode = 'unreachable';
+
+    await tap('Restore latest backup');
+    await answerDialog('Restore');
+
+    expect(screen.getByText(/Nothing on this phone was changed/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Restore latest backup' })).toBeOnTheScreen();
+  });
+
   it('is absent on a phone with records', async () => {
     await renderBackupApp({ arrange: arrangeOlderBackup });
 

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useTranslation } from 'react-i18next';
 
+import type { SnapshotSummary } from '@/adapters/backend';
 import { AccountSection } from '@/components/account/AccountSection';
 import { NoServerState } from '@/components/account/NoServerState';
 import { SignInPrompt } from '@/components/account/SignInPrompt';
@@ -23,15 +24,21 @@ import { BackupStatusCard } from './BackupStatusCard';
 import { RetainedSection } from './RetainedSection';
 import { SnapshotList } from './SnapshotList';
 import { TransferCard } from './TransferCard';
+import { useSuggestedSnapshot } from './useSuggestedSnapshot';
 
-function BackupOverview({ isBackingUp }: { isBackingUp: boolean }) {
+interface BackupOverviewProps {
+  isBackingUp: boolean;
+  suggestedSnapshot: SnapshotSummary | undefined;
+}
+
+function BackupOverview({ isBackingUp, suggestedSnapshot }: BackupOverviewProps) {
   const { t } = useTranslation();
   const emailQuery = useGetAccountEmailQuery();
   const email = emailQuery.data;
 
   return (
     <ScreenScrollView>
-      {isBackingUp ? <TransferCard /> : <BackupStatusCard />}
+      {isBackingUp ? <TransferCard /> : <BackupStatusCard suggestedSnapshot={suggestedSnapshot} />}
       <ReminderPermissionNotice />
       <RetainedSection isDisabled={isBackingUp} />
       <Section title={t('backup.list.title')}>
@@ -70,6 +77,8 @@ function BackupContent() {
   const runningKind = useAppSelector(({ backup }) =>
     backup.status === 'running' ? backup.kind : null,
   );
+  // Subscribed here, the snapshot list stays cached through a restore, for a retry after a failure.
+  const suggestedSnapshot = useSuggestedSnapshot();
 
   if (apiUrl === undefined) {
     return (
@@ -83,7 +92,9 @@ function BackupContent() {
     );
   }
   if (runningKind === 'restore') return <RestoreInProgress />;
-  return <BackupOverview isBackingUp={runningKind === 'backup'} />;
+  return (
+    <BackupOverview isBackingUp={runningKind === 'backup'} suggestedSnapshot={suggestedSnapshot} />
+  );
 }
 
 export function BackupScreen() {

@@ -11,10 +11,13 @@ import { useAppSelector } from '@/store/hooks';
 import { CardHeading } from './CardHeading';
 import { useFormatInstant } from './useFormatInstant';
 import { useLastBackup } from './useLastBackup';
-import { useSuggestedSnapshot } from './useSuggestedSnapshot';
 import { useBackupAction, useRestoreAction } from './useTransferActions';
 
-function StatusHeading({ suggestedSnapshot }: { suggestedSnapshot: SnapshotSummary | undefined }) {
+interface BackupStatusProps {
+  suggestedSnapshot: SnapshotSummary | undefined;
+}
+
+function StatusHeading({ suggestedSnapshot }: BackupStatusProps) {
   const { t } = useTranslation();
   const { formatFullInstant } = useFormatInstant();
   const lastBackup = useLastBackup();
@@ -67,12 +70,11 @@ function OutcomeNotice() {
   return null;
 }
 
-export function BackupStatusCard() {
+export function BackupStatusCard({ suggestedSnapshot }: BackupStatusProps) {
   const { t } = useTranslation();
   const hasBackupFeature = useHasFeature('backup');
   const backupAction = useBackupAction();
   const restoreAction = useRestoreAction();
-  const suggestedSnapshot = useSuggestedSnapshot();
 
   return (
     <Card className="gap-4">

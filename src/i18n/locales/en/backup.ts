@@ -17,7 +17,7 @@ export const backup = {
   },
   suggestion: {
     title: 'Bring your records back',
-    message: 'Your latest backup is from {{instant}}.',
+    message: 'Latest backup\n{{instant}}',
     action: 'Restore latest backup',
   },
   running: { backup: 'Backing up…', restore: 'Restoring…' },
