@@ -136,11 +136,7 @@ export function Sheet({ onClose, ...panelProps }: SheetProps) {
   // BottomSheetModal is not used, because it stays on screen if it is unmounted while it opens.
   return (
     <Portal>
-      <Animated.View
-       
-        exiting={EXIT_ANIMATION}
-        style={StyleSheet.absoluteFill}
-      >
+      <Animated.View exiting={EXIT_ANIMATION} style={StyleSheet.absoluteFill}>
         <SheetPanel {...panelProps} onClose={requestClose} />
       </Animated.View>
     </Portal>
