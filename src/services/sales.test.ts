@@ -1,4 +1,4 @@
-import { findCustomer } from '@/db/customerRepository';
+import { eraseCustomer, findCustomer } from '@/db/customerRepository';
 import { hideProduct, saveProduct } from '@/db/productRepository';
 import { deleteReservations, findReservation } from '@/db/reservationRepository';
 import { deleteSale, findSale } from '@/db/saleRepository';
@@ -108,6 +108,24 @@ describe('submitSale', () => {
     await expect(submitValues({ reservationId: reservation.id })).rejects.toThrow();
 
     expect(await findSale(database, SALE_ID)).toBeNull();
+  });
+
+  it('rejects a customer who was deleted while the form was open', async () => {
+    const customer = await addCustomer(database);
+    await eraseCustomer(database, customer.id);
+
+    await expect(submitValues({ customerId: customer.id })).rejects.toMatchObject({
+      code: 'notFound',
+    });
+  });
+
+  it("saves a correction to a deleted customer's sale", async () => {
+    const { customerId } = await addCompletedReservation();
+    await eraseCustomer(database, customerId);
+
+    await submitValues({ customerId, discount: 500 });
+
+    expect(await findSale(database, SALE_ID)).toMatchObject({ customerId, total: 4500 });
   });
 
   it('rejects a second sale for a reservation', async () => {

@@ -1,10 +1,11 @@
-import { saveCustomer } from '@/db/customerRepository';
+import { findCustomer, saveCustomer } from '@/db/customerRepository';
 import type { Queryable } from '@/db/database';
 import { listProducts } from '@/db/productRepository';
 import { findReservation } from '@/db/reservationRepository';
 import { findLastPayMethod, findSale, saveSale } from '@/db/saleRepository';
 import { createCustomerInput } from '@/domain/customer';
 import type { CustomerSelection } from '@/domain/customerSelection';
+import { AppError } from '@/domain/errors';
 import type { Reservation } from '@/domain/reservation';
 import {
   addProductLine,
@@ -71,6 +72,22 @@ export async function loadSaleDraft(
     : buildReservationDraft(database, reservation, now);
 }
 
+/** Rejects a customer who was deleted or merged while the form was open. */
+async function assertCustomerSelectable(
+  database: Queryable,
+  customerId: string,
+  { id, reservationId }: Pick<SaleInput, 'id' | 'reservationId'>,
+): Promise<void> {
+  if ((await findCustomer(database, customerId))?.deleted === false) return;
+  // A deleted customer keeps the sale or reservation that is already theirs.
+  const stored =
+    (await findSale(database, id)) ??
+    (reservationId === null ? null : await findReservation(database, reservationId));
+  if (stored?.customerId !== customerId) {
+    throw new AppError('notFound', `Customer ${customerId} is missing or deleted`);
+  }
+}
+
 /** Saves the sale, its new customer and its reservation's status in one transaction. */
 export function submitSale(
   { database, adapters }: AppContext,
@@ -78,6 +95,7 @@ export function submitSale(
 ): Promise<void> {
   return database.transaction(async (transaction) => {
     let customerId = customer?.type === 'existing' ? customer.id : null;
+    if (customerId !== null) await assertCustomerSelectable(transaction, customerId, sale);
     if (customer?.type === 'new') {
       const { type, ...profile } = customer;
       customerId = adapters.cryptography.createUuid();
