@@ -32,7 +32,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 shrink grow py-1 active:opacity-70"
+            className="min-h-11 min-w-11 shrink grow py-1 active:opacity-70"
           >
             <View
               className={`grow items-center justify-center rounded-[9px] px-1 ${isSelected ? 'bg-accent' : ''}`}
