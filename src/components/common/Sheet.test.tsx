@@ -1,11 +1,13 @@
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
 import { DialogHost } from '@/components/layout/DialogHost';
+import { SheetHost } from '@/components/layout/SheetHost';
 import { LanguageProvider } from '@/i18n/LanguageProvider';
 import { PaperThemeProvider } from '@/theme/PaperThemeProvider';
 import { answerDialog, tap, waitUntilIdle } from '@tests/support/actions';
 
 import { Sheet } from './Sheet';
+import { Text } from './Text';
 
 const onClose = jest.fn();
 
@@ -13,7 +15,12 @@ function TestScreen({ children }) {
   return (
     <LanguageProvider preference="en">
       <PaperThemeProvider>
-        <DialogHost>{children}</DialogHost>
+        <DialogHost>
+          <SheetHost>
+            <Text>Screen content</Text>
+            {children}
+          </SheetHost>
+        </DialogHost>
       </PaperThemeProvider>
     </LanguageProvider>
   );
@@ -26,6 +33,26 @@ async function renderSheet(props = {}) {
 }
 
 describe('Sheet', () => {
+  it('hides the screen from screen readers', async () => {
+    await renderSheet();
+
+    expect(screen.queryByText('Screen content')).toBeNull();
+  });
+
+  it('exposes the screen again when it unmounts', async () => {
+    await renderSheet();
+
+    screen.rerender(null);
+
+    expect(screen.getByText('Screen content')).toBeOnTheScreen();
+  });
+
+  it('exposes only the front one of two sheets', async () => {
+    await renderSheet({ children: <Sheet title="Date" onClose={onClose} /> });
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Date');
+  });
+
   it('closes without a question when it is not dirty', async () => {
     await renderSheet();
 

@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
+import { useSheetStack } from '@/hooks/useSheetStack';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { IconButton } from './IconButton';
@@ -121,6 +122,7 @@ function SheetPanel({
  * screen, outside any context that the screen itself provides.
  */
 export function Sheet({ onClose, ...panelProps }: SheetProps) {
+  const { isCovered } = useSheetStack();
   const confirmDiscard = useDiscardConfirmation();
 
   function requestClose() {
@@ -136,7 +138,11 @@ export function Sheet({ onClose, ...panelProps }: SheetProps) {
   // BottomSheetModal is not used, because it stays on screen if it is unmounted while it opens.
   return (
     <Portal>
-      <Animated.View exiting={EXIT_ANIMATION} style={StyleSheet.absoluteFill}>
+      <Animated.View
+        aria-hidden={isCovered}
+        exiting={EXIT_ANIMATION}
+        style={StyleSheet.absoluteFill}
+      >
         <SheetPanel {...panelProps} onClose={requestClose} />
       </Animated.View>
     </Portal>

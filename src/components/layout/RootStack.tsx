@@ -1,14 +1,14 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { useMemo } from 'react';
-import { Portal } from 'react-native-paper';
 
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { AppEffects } from './AppEffects';
+import { SheetHost } from './SheetHost';
 
 /**
  * No route is a native modal, because a native modal would render above the lock screen. Each screen
- * hosts its own portals, so that a screen pushed over it also covers its sheets.
+ * hosts its own sheets, so that a screen pushed over it also covers them.
  */
 export function RootStack() {
   const { scheme, colors } = useTheme();
@@ -22,7 +22,7 @@ export function RootStack() {
       <Stack
         // iOS 26's full-screen back gesture would compete with the day and photo pagers.
         screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
-        screenLayout={({ children }) => <Portal.Host>{children}</Portal.Host>}
+        screenLayout={({ children }) => <SheetHost>{children}</SheetHost>}
       />
       <AppEffects />
     </ThemeProvider>
