@@ -25,7 +25,8 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   webServer: {
-    command: `expo start dev --port ${previewPort}`,
+    command: `expo start --port ${previewPort}`,
+    cwd: 'dev',
     url: `http://localhost:${previewPort}/status`,
     env: { EXPO_OFFLINE: '1', BROWSER: 'none' },
     reuseExistingServer: process.env.CI === undefined,

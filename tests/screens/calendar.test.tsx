@@ -124,6 +124,7 @@ describe('the selected date', () => {
     await swipePager('month-swipe', 1);
 
     await tap('New reservation');
+    await tap('Close');
 
     expect(screen.getByLabelText('Date, Mon, Feb 1')).toBeOnTheScreen();
   });

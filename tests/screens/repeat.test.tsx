@@ -68,6 +68,7 @@ describe('A new repeating reservation', () => {
     const { database } = await openWeeklyRepeat();
 
     await enterText('Number of times', '106');
+    await tap('Close');
     await tap('Save');
 
     expect(screen.getByText(/^Repeat 2 to 105 times/)).toBeOnTheScreen();

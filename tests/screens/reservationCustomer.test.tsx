@@ -90,8 +90,10 @@ describe('Customer picker', () => {
         await addProduct(context.database, { name: 'Cut' });
       },
     });
+    await tap('Close');
     await tap('Add Cut');
 
+    await tap(/Choose a customer/);
     await tap('Tanaka Misaki');
 
     expect(screen.queryByRole('button', { name: 'Remove Perm' })).not.toBeOnTheScreen();
@@ -192,6 +194,7 @@ describe('Customer picker', () => {
 
   it('requires a customer', async () => {
     await renderApp({ url: '/reservation' });
+    await tap('Close');
 
     await tap('Save');
 

@@ -88,6 +88,7 @@ describe('the day timetable', () => {
       { state: State.BEGAN, y },
       { state: State.END, y },
     ]);
+    await tap('Close');
 
     expect(screen.getByLabelText('Start, 10:15')).toBeOnTheScreen();
   });

@@ -10,6 +10,7 @@ import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
+import { useSheetStack } from '@/hooks/useSheetStack';
 
 import { CameraControls } from './CameraControls';
 import { MediaFrame, MediaMessage } from './MediaFrame';
@@ -28,6 +29,7 @@ function CameraSession({ onAccept, onClose }: CameraLayerProps) {
   const [status, setStatus] = useState<CameraStatus>('starting');
   const [facing, setFacing] = useState<ViewfinderProps['facing']>('back');
   const [pictureUri, setPictureUri] = useState<string>();
+  useSheetStack();
   useAndroidBackButton(onClose);
 
   async function takePicture() {

@@ -24,7 +24,7 @@ export function PeriodNavigator({ period, title, onChange }: PeriodNavigatorProp
 
   return (
     <View className="-mx-2 -mt-2 flex-row items-center">
-      <View className="min-w-11 grow basis-0 flex-row">
+      <View className="min-w-[88px] grow basis-0 flex-row">
         <IconButton
           icon="chevron-left"
           label={t(`sale.period.previous.${unit}`)}
