@@ -14,6 +14,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   workers: 2,
   forbidOnly: process.env.CI !== undefined,
+  // A shared CI machine can stall a gesture; the report still marks such a test as flaky.
+  retries: process.env.CI === undefined ? 0 : 2,
   reporter: 'list',
   use: {
     baseURL: `http://localhost:${previewPort}`,

@@ -7,6 +7,7 @@ import { WelcomeCard } from '@/components/setup/WelcomeCard';
 import { getDefaultDate } from '@/domain/calendar';
 import { getToday, toYearMonth, type YearMonth } from '@/domain/date';
 import { routes } from '@/navigation/routes';
+import { useIsSetupOfferedQuery } from '@/store/api/setupApi';
 
 import { Agenda } from './Agenda';
 import { CalendarHeader } from './CalendarHeader';
@@ -17,6 +18,8 @@ import { useSelectDate, useSelectedDate } from './useSelectedDate';
 export function CalendarScreen() {
   const selectedDate = useSelectedDate();
   const selectDate = useSelectDate();
+  // The grid waits for the answer, because a late welcome card would move it under a finger.
+  const setupQuery = useIsSetupOfferedQuery();
 
   function showMonth(month: YearMonth) {
     selectDate(getDefaultDate(month, getToday()));
@@ -34,14 +37,16 @@ export function CalendarScreen() {
         onTodayPress={() => selectDate(getToday())}
         onAddPress={openNewReservation}
       />
-      <ScreenScrollView>
-        <WelcomeCard />
-        <MonthPager selectedDate={selectedDate} onMonthChange={showMonth} />
-        <AdBanner />
-        <BackupReminder />
-        <OpenReservationsNotice />
-        <Agenda date={selectedDate} onAddPress={openNewReservation} />
-      </ScreenScrollView>
+      {!setupQuery.isLoading && (
+        <ScreenScrollView>
+          {setupQuery.data && <WelcomeCard />}
+          <MonthPager selectedDate={selectedDate} onMonthChange={showMonth} />
+          <AdBanner />
+          <BackupReminder />
+          <OpenReservationsNotice />
+          <Agenda date={selectedDate} onAddPress={openNewReservation} />
+        </ScreenScrollView>
+      )}
     </Screen>
   );
 }

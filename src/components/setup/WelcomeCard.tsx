@@ -8,15 +8,12 @@ import { Illustration } from '@/components/common/Illustration';
 import { Text } from '@/components/common/Text';
 import { useAction } from '@/hooks/useAction';
 import { routes } from '@/navigation/routes';
-import { useDismissSetupMutation, useIsSetupOfferedQuery } from '@/store/api/setupApi';
+import { useDismissSetupMutation } from '@/store/api/setupApi';
 
-/** Offers the setup on a fresh install, and renders nothing otherwise. */
 export function WelcomeCard() {
   const { t } = useTranslation();
-  const { data: isOffered } = useIsSetupOfferedQuery();
   const [dismissSetup] = useDismissSetupMutation();
   const dismissAction = useAction(() => dismissSetup().unwrap());
-  if (!isOffered) return null;
 
   return (
     <Card className="gap-3">
