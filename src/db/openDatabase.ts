@@ -15,6 +15,8 @@ export async function openMigratedConnection(
   const connection = await driver.open(name);
   try {
     await connection.execute('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+    // In KiB. The default of 2 MB is smaller than the search text of 10,000 customers.
+    await connection.execute('PRAGMA cache_size = -16000');
     await migrateDatabase(connection, migrations);
   } catch (error) {
     await connection.close();
