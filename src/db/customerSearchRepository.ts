@@ -20,11 +20,15 @@ function hasAllTags(customerIdColumn: SQLiteColumn, tagIds: string[]): SQL | und
   const selects = tagIds.map(
     (tagId) => sql`select customer_id from ${customerTags} where tag_id = ${tagId}`,
   );
-  // The unary plus keeps the planner from driving the query by the tagged ids.
-  return sql`+${customerIdColumn} in (${sql.join(selects, sql` intersect `)})`;
+  // One tag has many customers, so the unary plus makes SQLite follow the sort order and stop early.
+  // An intersection has few, which are quicker to look up and sort.
+  const customerId = tagIds.length === 1 ? sql`+${customerIdColumn}` : customerIdColumn;
+  return sql`${customerId} in (${sql.join(selects, sql` intersect `)})`;
 }
 
 function isListed(tagIds: string[]): SQL | undefined {
+  // A deleted customer has no tags, and testing `deleted` would select the sort index.
+  if (tagIds.length > 1) return hasAllTags(customers.id, tagIds);
   return and(eq(customers.deleted, false), hasAllTags(customers.id, tagIds));
 }
 
